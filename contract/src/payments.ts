@@ -1,0 +1,85 @@
+import * as z from 'zod';
+import {
+  byId,
+  clearable,
+  clientId,
+  day,
+  freeText,
+  id,
+  mediaUrl,
+  pageOf,
+  reportFilters,
+  searching,
+  stored,
+} from './fields.ts';
+import {amount, money} from './money.ts';
+import {failsWith} from './problems.ts';
+import {defineErrors, defineRoutes} from './route.ts';
+
+export const paymentModes = ['cash', 'bank_transfer', 'cheque', 'upi'] as const;
+export type PaymentMode = (typeof paymentModes)[number];
+
+export const paymentStatuses = ['pending_verification', 'verified', 'rejected'] as const;
+export type PaymentStatus = (typeof paymentStatuses)[number];
+
+export const payment = z.object({
+  id: stored.id,
+  clientId: stored.id,
+  retailerId: stored.id,
+  shopName: z.string(),
+  amount: money,
+  mode: z.enum(paymentModes),
+  reference: z.string(),
+  paidOn: stored.day,
+  billId: stored.id.nullable(),
+  receiptUrl: z.string().nullable(),
+  status: z.enum(paymentStatuses),
+  decisionReason: z.string().nullable(),
+  recordedBy: stored.id,
+  createdAt: stored.instant,
+});
+export type Payment = z.output<typeof payment>;
+
+const newPayment = z
+  .object({
+    clientId,
+    retailerId: id.optional(),
+    amount,
+    mode: z.enum(paymentModes),
+    reference: freeText(60).optional(),
+    paidOn: day.optional(),
+    billId: clearable(id),
+    receiptUrl: clearable(mediaUrl),
+  })
+  .refine(({mode, reference}) => mode === 'cash' || reference, failsWith('required', 'reference'));
+export type NewPayment = z.output<typeof newPayment>;
+
+export const paymentFilters = searching.extend({
+  ...reportFilters,
+  retailerId: id.optional(),
+  status: z.enum(paymentStatuses).optional(),
+});
+export type PaymentFilters = z.output<typeof paymentFilters>;
+
+export const paymentRoutes = defineRoutes({
+  list: {
+    method: 'GET',
+    path: '/payments',
+    summary: 'Payments, newest first',
+    input: paymentFilters,
+    answer: pageOf(payment),
+  },
+  get: {method: 'GET', path: '/payments/:id', summary: 'One payment', input: byId, answer: payment},
+  record: {
+    method: 'POST',
+    path: '/payments',
+    summary: "Record a payment; an admin's is verified at once",
+    input: newPayment,
+    answer: payment,
+  },
+});
+
+export const paymentErrors = defineErrors({
+  cheque_not_due: [422, 'A post-dated cheque cannot be verified before its date.'],
+  paid_in_future: [422, 'Only a cheque can carry a future date.'],
+});
