@@ -1,0 +1,100 @@
+import type {ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useWide} from '../theme';
+import {formatCount} from '../utils/numbers';
+import {Icon, type IconName} from './icon';
+import {Text} from './text';
+import {Touchable} from './touchable';
+
+export interface Option<Value = string> {
+  value: Value;
+  label: string;
+  /** A second line, in pickers. */
+  detail?: string;
+  /** Follows the label, on chips. */
+  count?: number;
+}
+
+interface ChipProps {
+  label: string;
+  count?: number;
+  selected?: boolean;
+  /** Follows the label: `chevron-down` where the chip opens a sheet. */
+  icon?: IconName;
+  role?: 'button' | 'radio' | 'checkbox';
+  onPress(): void;
+}
+
+export function Chip({label, count, selected = false, icon, role = 'button', onPress}: ChipProps) {
+  const tone = selected ? 'on-brand' : 'muted';
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      onPress={() => onPress()}
+      className="min-h-11 max-w-72 justify-center rounded-full py-1">
+      <View
+        className={`min-h-9 flex-row items-center gap-1 rounded-full px-4 ${selected ? 'bg-brand' : 'bg-track'}`}>
+        <Text variant="caption" weight="bold" tone={tone} numberOfLines={1} className="shrink">
+          {count ? `${label} ${formatCount(count)}` : label}
+        </Text>
+        {icon && <Icon name={icon} size={16} tone={tone} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** One line of chips that scrolls sideways, out to the screen's edges. */
+export function ChipBar({children}: {children: ReactNode}) {
+  return (
+    <View className="-mx-4 -my-1">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2 px-4">
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+interface FilterChipsProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  /** Wraps onto more lines instead of scrolling. */
+  wrap?: boolean;
+}
+
+/** Chips of which one is chosen. */
+export function FilterChips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  wrap,
+}: FilterChipsProps<Value>) {
+  // A mouse cannot drag a line sideways.
+  const wraps = useWide() || wrap;
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row gap-x-2 ${wraps ? 'flex-wrap' : ''}`}>
+      {options.map(option => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          count={option.count}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  return wraps ? group : <ChipBar>{group}</ChipBar>;
+}

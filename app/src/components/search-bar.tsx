@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import {IconButton} from './button';
+import {Icon} from './icon';
+import {Input} from './input';
+
+interface SearchBarProps {
+  value: string;
+  onChange(text: string): void;
+  /** Says what can be searched for, and names the box. */
+  placeholder: string;
+}
+
+export function SearchBar({value, onChange, placeholder}: SearchBarProps) {
+  const {t} = useTranslation();
+  return (
+    <Input
+      role="searchbox"
+      aria-label={placeholder}
+      placeholder={placeholder}
+      value={value}
+      onChangeText={onChange}
+      maxLength={100}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={<Icon name="magnify" tone="muted" />}
+      trailing={
+        !!value && (
+          <IconButton
+            icon="close"
+            tone="muted"
+            label={t('common.clearSearch')}
+            onPress={() => onChange('')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export * from './failure-text';
+export * from './i18n';

@@ -1,0 +1,10 @@
+import type {paymentErrors} from '@brakeline/contract';
+import type {Area} from '../area';
+
+export const payments = {
+  texts: {},
+  errors: {
+    cheque_not_due: 'आगे की तारीख का चेक उस तारीख से पहले वेरिफ़ाई नहीं हो सकता।',
+    paid_in_future: 'आगे की तारीख सिर्फ़ चेक पर चल सकती है।',
+  },
+} satisfies Area<typeof paymentErrors>;
