@@ -55,6 +55,7 @@ export const common = {
         'Could not refresh. This may be out of date.',
         'रीफ़्रेश नहीं हुआ। जानकारी पुरानी हो सकती है।',
       ],
+      nothingToChoose: ['Nothing to choose from yet', 'अभी चुनने के लिए कुछ नहीं है'],
       noMatches: ['Nothing found', 'कुछ नहीं मिला'],
       noMatchesHint: ['Check the spelling, or try fewer words.', 'स्पेलिंग जाँचें या कम शब्द लिखें।'],
     },
@@ -66,6 +67,7 @@ export const common = {
     form: {
       optional: ['Optional', 'ज़रूरी नहीं'],
       chosen: ['{{count, grouped}} chosen', '{{count, grouped}} चुने गए'],
+      checkFields: ['Check the fields marked in red.', 'लाल निशान वाली जानकारी जाँचें।'],
       discardTitle: ['Discard what you entered?', 'भरी हुई जानकारी हटा दें?'],
       discardMessage: ['It has not been saved.', 'यह अभी सेव नहीं हुई है।'],
       discard: ['Discard', 'हटा दें'],
@@ -82,6 +84,10 @@ export const common = {
         'Brakeline को कैमरा या फ़ोटो की अनुमति नहीं है। सेटिंग में अनुमति दें।',
       ],
       unreadable: ['That file could not be read. Choose another.', 'यह फ़ाइल खुल नहीं पाई। दूसरी चुनें।'],
+      notUploaded: [
+        'A file was not uploaded. Try again, or remove it.',
+        'एक फ़ाइल अपलोड नहीं हुई। फिर कोशिश करें या उसे हटाएँ।',
+      ],
       openSettings: ['Open settings', 'सेटिंग खोलें'],
       zoomIn: ['Zoom in', 'बड़ा करें'],
       zoomOut: ['Zoom out', 'छोटा करें'],
