@@ -1,8 +1,9 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Swipeable, {type SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
-import {useTheme, useWide} from '../theme';
+// ReanimatedSwipeable needs the worklets Babel plugin, which the browser build does not run.
+import {Swipeable} from 'react-native-gesture-handler';
+import {useTheme} from '../theme';
 import {ActionSheet, type MenuAction} from './action-sheet';
 import {IconButton} from './button';
 import {Icon} from './icon';
@@ -20,11 +21,15 @@ const SWIPE_ACTIONS = 2;
 export function ActionRow({actions, ...row}: ActionRowProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const wide = useWide();
-  const swipeable = useRef<SwipeableMethods>(null);
+  // A mouse drag ends in a click, which must not also open the record.
+  const swiped = useRef(false);
+  const swipeable = useRef<Swipeable>(null);
   // A list can recycle this row for another record, so the menu keeps what it was opened for.
   const [menu, setMenu] = useState<Pick<ActionRowProps, 'title' | 'actions'>>();
-  useEffect(() => swipeable.current?.reset(), [row.overline, row.title, row.subtitle]);
+  useEffect(() => {
+    swipeable.current?.reset();
+    swiped.current = false;
+  }, [row.overline, row.title, row.subtitle]);
 
   const renderShortCuts = () => (
     <View aria-hidden className="flex-row gap-2 pl-2">
@@ -51,11 +56,13 @@ export function ActionRow({actions, ...row}: ActionRowProps) {
     <>
       <Swipeable
         ref={swipeable}
-        enabled={!wide}
+        onSwipeableOpenStartDrag={() => (swiped.current = true)}
+        onSwipeableClose={() => (swiped.current = false)}
         overshootRight={false}
         renderRightActions={renderShortCuts}>
         <Row
           {...row}
+          onPress={row.onPress && (() => swiped.current || row.onPress?.())}
           trailing={
             <IconButton
               icon="dots-vertical"

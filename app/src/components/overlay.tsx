@@ -48,6 +48,7 @@ interface OverlayProps {
 export function Overlay({label, onClose, children}: OverlayProps) {
   const id = useId();
   const {topId, foremost, setOpenIds} = useContext(StackContext);
+  const covered = topId === id ? !!foremost : !!topId;
 
   useEffect(() => {
     setOpenIds?.(ids => [...ids, id]);
@@ -60,6 +61,7 @@ export function Overlay({label, onClose, children}: OverlayProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={covered}
       onRequestClose={() => onClose()}>
       <ThemeScope>{children}</ThemeScope>
       <StackContext.Provider value={unstacked}>{topId === id && foremost}</StackContext.Provider>

@@ -15,6 +15,10 @@ interface Common<Name> {
   hint?: string;
   /** Says so beside the label. Whether a blank passes is up to the schema. */
   optional?: boolean;
+  /** For what the schema asks of only some callers, such as an admin's choice of retailer. */
+  required?: boolean;
+  /** Updates the fields that depend on this one. */
+  onChange?(value: unknown, set: SetField<Name>): void;
   /** A button beside the control, such as one that picks a contact. */
   accessory?: {icon: IconName; label: string; onPress(set: SetField<Name>): void};
 }

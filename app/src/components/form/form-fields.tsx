@@ -31,10 +31,15 @@ function FormField({field, form}: {field: Field; form: FieldForm}) {
   const {t} = useTranslation();
   const {name, label, hint, optional, accessory} = field;
   const {
-    field: {value, onChange, ref},
+    field: {value, onChange: store, ref},
     fieldState: {error, invalid},
   } = useController({name, control: form.control});
   const labelsItself = field.kind === 'switch';
+
+  function onChange(next: unknown) {
+    store(next);
+    field.onChange?.(next, form.set);
+  }
 
   function renderControl() {
     const state = {value, onChange, invalid};

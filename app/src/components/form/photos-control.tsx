@@ -72,6 +72,7 @@ export function PhotosControl({field, value, onChange, uploads}: PhotosControlPr
   const {t} = useTranslation();
   const {photos, documents, openSettings} = useDevice();
   const [trouble, setTrouble] = useState<'denied' | 'unreadable'>();
+  const [picking, setPicking] = useState(false);
   const sources = asList(value);
   const ways = [
     ...photos.sources.map(way => ({way, pick: () => photos.pick(way)})),
@@ -80,7 +81,9 @@ export function PhotosControl({field, value, onChange, uploads}: PhotosControlPr
 
   async function add(pick: () => Promise<Picked<LocalFile>>) {
     setTrouble(undefined);
+    setPicking(true);
     const picked = await pick().catch(() => 'unreadable' as const);
+    setPicking(false);
     if (picked === 'cancelled') return;
     if (typeof picked === 'string') return setTrouble(picked);
     onChange([...sources, picked]);
@@ -107,7 +110,8 @@ export function PhotosControl({field, value, onChange, uploads}: PhotosControlPr
               className="grow"
               icon={icons[way]}
               label={t(`common.photos.${way}`)}
-              onPress={() => add(pick)}
+              disabled={picking}
+              onPress={() => (uploads.picking.current = add(pick))}
             />
           ))}
         </View>

@@ -47,8 +47,8 @@ function toWire(field: Field, value: unknown) {
 }
 
 /** The schema's own way of saying "nothing", if it has one. */
-const blankFor = (schema: z.ZodType) =>
-  [null, '', []].find(blank => schema.safeParse(blank).success);
+const blankFor = (schema?: z.ZodType) =>
+  [null, '', []].find(blank => schema?.safeParse(blank).success);
 
 interface Reading<Schema> {
   schema: Schema;
@@ -67,21 +67,25 @@ export function readValues<Schema extends z.ZodObject>({
   fixed,
 }: Reading<Schema>): Checked<z.output<Schema>> {
   const input = {...fixed};
-  const missing: string[] = [];
   for (const field of fields) {
     const value = toWire(field, values[field.name]);
     input[field.name] = isBlank(value) ? blankFor(schema.shape[field.name]) : value;
-    if (input[field.name] === undefined) missing.push(field.name);
   }
 
-  const required = (field: string): FieldProblem => ({field, code: 'required'});
   const checked = check(schema, input);
-  const problems = [
+  const {problems = []} = checked;
+  const unfilled = fields.filter(({name, required, optional}) => {
+    if (required) return isBlank(input[name]);
+    if (input[name] !== undefined) return false;
     // In an edit, leaving a field out means "unchanged", which is not what emptying it meant.
-    ...missing.filter(name => 'id' in fixed && !isBlank(initial[name])).map(required),
-    ...(checked.problems ?? []).map(problem =>
-      missing.includes(problem.field) ? required(problem.field) : problem,
-    ),
-  ];
-  return problems.length > 0 ? {problems} : checked;
+    const emptied = !optional && !isBlank(initial[name]);
+    return emptied || problems.some(({field}) => field === name);
+  });
+  if (unfilled.length === 0) return checked;
+  return {
+    problems: [
+      ...unfilled.map(({name}): FieldProblem => ({field: name, code: 'required'})),
+      ...problems,
+    ],
+  };
 }

@@ -26,18 +26,19 @@ export function SelectBox({
   onClear,
 }: SelectBoxProps) {
   const {t} = useTranslation();
+  const shown = text || placeholder || t('common.choose');
   return (
     <View
       className={`flex-row items-center rounded-md border bg-card ${invalid ? 'border-danger' : 'border-field-line'}`}>
       <Touchable
-        aria-label={text ? `${label}: ${text}` : label}
+        aria-label={`${label}: ${shown}`}
         className="min-h-12 flex-1 flex-row items-center gap-2 rounded-md px-3 py-1"
         onPress={() => {
           Keyboard.dismiss();
           onPress();
         }}>
         <Text tone={text ? 'ink' : 'muted'} numberOfLines={2} className="flex-1">
-          {text || placeholder || t('common.choose')}
+          {shown}
         </Text>
         <Icon name={icon} tone="muted" />
       </Touchable>

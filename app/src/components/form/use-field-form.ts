@@ -76,7 +76,9 @@ export function useFieldForm<Schema extends z.ZodObject>(
   });
   const current = useWatch({control: form.control});
 
-  async function withUploads(values: FieldValues) {
+  async function withUploads() {
+    await uploads.picking.current;
+    const values = form.getValues();
     const uploaded = {...values};
     for (const {name} of photoFields(values).filter(field => !field.hold)) {
       const sources = asList<PictureSource>(values[name]);
@@ -98,9 +100,9 @@ export function useFieldForm<Schema extends z.ZodObject>(
   }
 
   async function send() {
-    const values = await withUploads(form.getValues())
+    const values = await withUploads()
       // Again, to take in whatever was typed during the wait.
-      .then(() => withUploads(form.getValues()))
+      .then(withUploads)
       .catch(() => setFailure(i18n.t('common.photos.notUploaded')));
     if (!values || !mounted.current) return;
 

@@ -1,4 +1,4 @@
-import {useContext, useState} from 'react';
+import {useContext, useRef, useState} from 'react';
 import type {LocalFile} from '../../device/device';
 import {MediaContext} from '../media.context';
 
@@ -15,6 +15,8 @@ export function useUploads() {
   const media = useContext(MediaContext);
   const [started] = useState(() => new Map<string, Promise<string>>());
   const [states, setStates] = useState<Record<string, UploadState>>({});
+  /** Settles once the photo being picked and compressed has joined the form. */
+  const picking = useRef<Promise<void>>(undefined);
 
   async function upload(file: LocalFile) {
     if (!media) throw new Error('Photos need a MediaContext above them.');
@@ -45,9 +47,10 @@ export function useUploads() {
   }
 
   return {
+    picking,
     urlOf,
     /** A failure shows in the file's state. */
-    start: (file: LocalFile) => void Promise.allSettled([urlOf(file)]),
+    start: (file: LocalFile) => Promise.allSettled([urlOf(file)]),
     stateOf: (file: LocalFile) => states[file.uri],
   };
 }
