@@ -44,6 +44,7 @@ export const mediaUrl = z.string().regex(/^\/media\/[0-9a-f]{8}(-[0-9a-f]{4}){3}
 export const flag = z.stringbool();
 
 export const byId = z.object({id});
+export type ById = z.output<typeof byId>;
 
 export const paging = z.object({
   limit: z

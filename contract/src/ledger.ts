@@ -72,7 +72,10 @@ export const ledgerRoutes = defineRoutes({
     input: ledgerFilters,
     answer: pageOf(ledgerEntry).extend({balance: money, overdue: money}),
   },
-  attachBill: {
+});
+
+export const billRoutes = defineRoutes({
+  attach: {
     method: 'POST',
     path: '/bills',
     summary: 'Attach a bill to an order or a retailer',

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {decision} from './decision.ts';
 import {
   byId,
   clearable,
@@ -8,6 +9,7 @@ import {
   id,
   mediaUrl,
   pageOf,
+  paging,
   reportFilters,
   searching,
   stored,
@@ -75,6 +77,20 @@ export const paymentRoutes = defineRoutes({
     path: '/payments',
     summary: "Record a payment; an admin's is verified at once",
     input: newPayment,
+    answer: payment,
+  },
+  awaiting: {
+    method: 'GET',
+    path: '/approvals/payments',
+    summary: 'Payments waiting to be verified',
+    input: paging,
+    answer: pageOf(payment),
+  },
+  decide: {
+    method: 'POST',
+    path: '/approvals/payments/:id',
+    summary: 'Verify or reject a payment',
+    input: decision,
     answer: payment,
   },
 });

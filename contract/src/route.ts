@@ -10,7 +10,7 @@ export interface Route {
   input: z.ZodObject;
   answer: z.ZodType;
   /** The request's body is a multipart `file`. */
-  upload?: true;
+  upload?: {maxBytes: number};
 }
 
 export type InputOf<R extends Route> = z.output<R['input']>;

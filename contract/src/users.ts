@@ -67,7 +67,7 @@ export const profile = user.omit({assignedSalesmanName: true}).extend({
 });
 export type Profile = z.output<typeof profile>;
 
-const userFields = z.object({
+export const userFields = z.object({
   role: z.enum(roles),
   name: text(100),
   phone,

@@ -1,0 +1,4 @@
+import type {importErrors} from '@brakeline/contract';
+import type {Area} from '../area';
+
+export const imports = {texts: {}, errors: {}} satisfies Area<typeof importErrors>;

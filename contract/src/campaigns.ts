@@ -1,0 +1,1 @@
+export const campaignStatuses = ['draft', 'pending', 'approved', 'rejected'] as const;

@@ -1,0 +1,1 @@
+export const deletionStatuses = ['open', 'done'] as const;

@@ -1,0 +1,3 @@
+import {defineErrors} from './route.ts';
+
+export const newsErrors = defineErrors({});

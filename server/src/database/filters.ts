@@ -1,0 +1,15 @@
+import {and, eq, gte, lte, type SQL, type SQLWrapper, sql} from 'drizzle-orm';
+
+// Each of these is no condition at all when its value was not given.
+
+export const equals = (column: SQLWrapper, slot?: SQL) => slot && eq(column, slot);
+
+/** `q` is the slot that `paged` makes of a search text. */
+export const matches = (searchKey: SQLWrapper, q?: SQL) => q && sql`${searchKey} like all(${q})`;
+
+export const within = (day: SQLWrapper, {from, to}: {from?: SQL | string; to?: SQL | string}) =>
+  and(from ? gte(day, from) : undefined, to ? lte(day, to) : undefined);
+
+/** Takes the list as one parameter, so it may be of any length. */
+export const isAnyOf = (column: SQLWrapper, list: SQL | readonly string[]) =>
+  sql`${column} = any(${Array.isArray(list) ? sql.param(list) : list})`;

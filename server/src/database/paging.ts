@@ -1,0 +1,68 @@
+import {type Page, type Paging, searchWords} from '@brakeline/contract';
+import {and, asc, desc, type SQL, type SQLWrapper, sql} from 'drizzle-orm';
+import type {PgSelect} from 'drizzle-orm/pg-core';
+import {Refusal} from '../platform/refusal.ts';
+import {postgresError} from './errors.ts';
+import {prepared, type Slots} from './prepared.ts';
+import type {Db, Transaction} from './transaction.ts';
+
+const DEFAULT_PAGE_SIZE = 50;
+const DATA_EXCEPTION = '22';
+
+// No stored text holds a NUL, so it can part a cursor's values.
+const writeCursor = (values: unknown[]) => Buffer.from(values.join('\0')).toString('base64url');
+const readCursor = (cursor: string) => Buffer.from(cursor, 'base64url').toString().split('\0');
+
+function likePatterns(q = ''): string[] | undefined {
+  const patterns = searchWords(q).map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return patterns.length > 0 ? patterns : undefined;
+}
+
+type RowOf<Query extends PgSelect> = Query['_']['result'][number];
+
+interface List<Filters, Query extends PgSelect> {
+  select(db: Db, slots: Slots<Filters>): Query;
+  where(slots: Slots<Filters>): (SQL | undefined)[];
+  /** Selected fields, never null, that together tell any two rows apart. */
+  orderBy: Record<string, SQLWrapper>;
+  descending?: boolean;
+}
+
+/** A list that is read from where its last page ended, so that a late page costs what the first does. */
+export function paged<Filters extends object, Query extends PgSelect>(list: List<Filters, Query>) {
+  const fields = Object.keys(list.orderBy);
+  const columns = Object.values(list.orderBy);
+  const lastSeen = fields.map((_field, index) => sql.placeholder(`last${index}`));
+  const afterLastSeen = sql`${columns} ${sql.raw(list.descending ? '<' : '>')} ${lastSeen}`;
+
+  const read = prepared((db, slots: Slots<Filters>) =>
+    list
+      .select(db, slots)
+      .where(and(...list.where(slots), 'last0' in slots ? afterLastSeen : undefined))
+      .orderBy(...columns.map(list.descending ? desc : asc))
+      .limit(sql.placeholder('limit')),
+  );
+
+  return async (
+    tx: Transaction,
+    request: Filters & Paging & {q?: string},
+  ): Promise<Page<RowOf<Query>>> => {
+    const {limit = DEFAULT_PAGE_SIZE, cursor} = request;
+    const last = cursor ? readCursor(cursor) : [];
+    if (cursor && last.length !== fields.length) throw new Refusal('bad_cursor');
+
+    const rows = await read(tx, {
+      ...request,
+      ...Object.fromEntries(last.map((value, index) => [`last${index}`, value])),
+      q: likePatterns(request.q),
+      limit: limit + 1,
+    }).catch((error: unknown) => {
+      const unreadable = cursor && postgresError(error)?.code?.startsWith(DATA_EXCEPTION);
+      throw unreadable ? new Refusal('bad_cursor') : error;
+    });
+
+    const items = rows.slice(0, limit);
+    const end = rows.length > limit ? items.at(-1) : undefined;
+    return {items, nextCursor: end ? writeCursor(fields.map(field => end[field])) : null};
+  };
+}

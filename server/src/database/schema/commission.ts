@@ -1,0 +1,81 @@
+import {commissionStatuses} from '@brakeline/contract';
+import {
+  date,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {allow, anyRow, isMe} from '../access.ts';
+import {paise} from '../columns.ts';
+import {orderRef} from './orders.ts';
+import {regionRef, userRef} from './users.ts';
+
+const admin = {admin: anyRow};
+
+export const commissionRates = pgTable(
+  'commission_rates',
+  {
+    id: uuid().primaryKey(),
+    /** Null for the company's rate. */
+    salesmanId: userRef(),
+    /** Hundredths of a percent. */
+    rate: integer().notNull(),
+  },
+  table => [
+    unique('one_rate_each').on(table.salesmanId).nullsNotDistinct(),
+    ...allow({select: admin, insert: admin, update: admin, delete: admin}),
+  ],
+);
+
+export const commissionStatus = pgEnum('commission_status', commissionStatuses);
+
+/** Holds copies of the order's facts, so that moving a retailer changes nobody's past. */
+export const commissions = pgTable(
+  'commissions',
+  {
+    id: uuid().primaryKey(),
+    salesmanId: userRef().notNull(),
+    orderId: orderRef().notNull(),
+    regionId: regionRef().notNull(),
+    shopName: text(),
+    orderNumber: integer().notNull(),
+    orderTotal: paise('order_total').notNull(),
+    rate: integer().notNull(),
+    amount: paise('amount').notNull(),
+    status: commissionStatus().notNull().default('accrued'),
+    date: date().notNull(),
+  },
+  table => [
+    index('commissions_by_salesman').on(table.salesmanId, table.date, table.id),
+    index('commissions_by_order').on(table.orderId),
+    ...allow({
+      select: {...admin, salesman: isMe(table.salesmanId)},
+      insert: admin,
+      update: {admin: {rows: anyRow, columns: [table.status]}},
+    }),
+  ],
+);
+
+export const targets = pgTable(
+  'targets',
+  {
+    salesmanId: userRef().notNull(),
+    /** The month's first day. */
+    month: date().notNull(),
+    amount: paise('amount').notNull(),
+  },
+  table => [
+    primaryKey({name: 'targets_pkey', columns: [table.salesmanId, table.month]}),
+    ...allow({
+      select: {...admin, salesman: isMe(table.salesmanId)},
+      insert: admin,
+      update: admin,
+      delete: admin,
+    }),
+  ],
+);

@@ -1,0 +1,56 @@
+import {pointsReasons, pointsStatuses} from '@brakeline/contract';
+import {sql} from 'drizzle-orm';
+import {boolean, date, index, integer, pgEnum, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {allow, anyRow, isMe} from '../access.ts';
+import {instant} from '../columns.ts';
+import {productRef} from './catalogue.ts';
+import {userRef, userRole} from './users.ts';
+
+export const rewardRules = pgTable(
+  'reward_rules',
+  {
+    id: uuid().primaryKey(),
+    role: userRole().notNull(),
+    /** Null for the default rule. */
+    productId: productRef(),
+    pointsPerScan: integer().notNull(),
+    /** Hundredths of a point for each ₹100. */
+    pointsPerOrderValue: integer(),
+    validFrom: date().notNull(),
+    validTo: date(),
+    active: boolean().notNull().default(true),
+  },
+  () =>
+    allow({
+      select: {admin: anyRow, system: anyRow},
+      insert: {admin: anyRow},
+      update: {admin: anyRow},
+    }),
+);
+
+export const pointsReason = pgEnum('points_reason', pointsReasons);
+export const pointsStatus = pgEnum('points_status', pointsStatuses);
+
+export const pointsEntries = pgTable(
+  'points_entries',
+  {
+    id: uuid().primaryKey(),
+    userId: userRef().notNull(),
+    delta: integer().notNull(),
+    reason: pointsReason().notNull(),
+    refId: uuid().notNull(),
+    status: pointsStatus().notNull(),
+    note: text(),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    index('points_by_user').on(table.userId, table.createdAt, table.id),
+    ...allow({
+      select: {admin: anyRow, retailer: isMe(table.userId), mechanic: isMe(table.userId)},
+      insert: {admin: anyRow, system: anyRow},
+      update: {
+        admin: {rows: sql`${table.status} = 'pending'`, becoming: anyRow, columns: [table.status]},
+      },
+    }),
+  ],
+);

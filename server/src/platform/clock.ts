@@ -1,0 +1,27 @@
+import {DateTime, type DurationLike} from 'luxon';
+
+/** The time, and the company's calendar. Instants are ISO 8601 and days `YYYY-MM-DD`. */
+export class Clock {
+  constructor(
+    readonly timeZone: string,
+    private readonly milliseconds: () => number = () => Date.now(),
+  ) {}
+
+  now(): string {
+    return new Date(this.milliseconds()).toISOString();
+  }
+
+  /** The instant that far ahead, or back if the duration is negative. */
+  fromNow(duration: DurationLike): string {
+    return this.local().plus(duration).toJSDate().toISOString();
+  }
+
+  today(): string {
+    return this.local().toFormat('yyyy-MM-dd');
+  }
+
+  /** Now in the company's zone, for calendar arithmetic. */
+  local(): DateTime {
+    return DateTime.fromMillis(this.milliseconds(), {zone: this.timeZone, locale: 'en-US'});
+  }
+}

@@ -1,0 +1,3 @@
+export interface PushSender {
+  send(token: string, message: {title: string; body: string}): Promise<void>;
+}
