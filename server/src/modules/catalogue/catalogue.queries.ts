@@ -1,0 +1,48 @@
+import {and, eq, sql} from 'drizzle-orm';
+import {isAnyOf, matches} from '../../database/filters.ts';
+import {paged} from '../../database/paging.ts';
+import {prepared, type Slots} from '../../database/prepared.ts';
+import {prices, products} from '../../database/schema/index.ts';
+
+export const listCatalogue = paged({
+  select: db =>
+    db
+      .select({
+        id: products.id,
+        partNumber: products.partNumber,
+        name: products.name,
+        category: products.category,
+        vehicleFit: products.vehicleFit,
+        imageUrl: products.imageUrl,
+        unitPrice: prices.unitPrice,
+        mrp: prices.mrp,
+      })
+      .from(products)
+      .innerJoin(prices, eq(prices.productId, products.id))
+      .$dynamic(),
+  where: ({regionId, q, category}: Slots<{regionId: string; q?: string; category?: string}>) => [
+    sql`${products.active}`,
+    eq(prices.regionId, regionId),
+    matches(products.searchKey, q),
+    category && sql`lower(${products.category}) = lower(${category})`,
+  ],
+  orderBy: {partNumber: products.partNumber},
+});
+
+/** The named parts with their prices in a region. One that is not on sale there has no price. */
+export const findOffers = prepared(
+  (db, {regionId, productIds}: Slots<{regionId: string; productIds: string[]}>) =>
+    db
+      .select({
+        productId: products.id,
+        partNumber: products.partNumber,
+        name: products.name,
+        unitPrice: prices.unitPrice,
+      })
+      .from(products)
+      .leftJoin(
+        prices,
+        and(eq(prices.productId, products.id), eq(prices.regionId, regionId), products.active),
+      )
+      .where(isAnyOf(products.id, productIds)),
+);
