@@ -1,0 +1,3 @@
+import type {DemoCompany} from './company.ts';
+
+export async function planAccounts(_company: DemoCompany): Promise<void> {}

@@ -1,0 +1,3 @@
+import type {DemoCompany} from './company.ts';
+
+export async function planRewards(_company: DemoCompany): Promise<void> {}
