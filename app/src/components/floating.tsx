@@ -39,7 +39,7 @@ interface FloatingBarProps {
 export function FloatingBar({caption, value, action}: FloatingBarProps) {
   return (
     <View className="absolute bottom-3 w-full max-w-xl self-center px-4">
-      <Lifted className="flex-row items-center gap-3 rounded-xl border border-line bg-card py-2.5 pl-5 pr-2.5">
+      <Lifted className="flex-row items-center gap-3 rounded-xl border border-accent bg-card py-2.5 pl-5 pr-2.5">
         <View className="flex-1">
           <Text variant="caption">{caption}</Text>
           <Text variant="title">{value}</Text>

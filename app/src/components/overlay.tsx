@@ -9,7 +9,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import {Modal} from 'react-native';
+import {Modal, Platform} from 'react-native';
 import {ThemeScope} from '../theme';
 
 interface Stack {
@@ -61,7 +61,8 @@ export function Overlay({label, onClose, children}: OverlayProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      aria-hidden={covered}
+      // A browser draws nested Modals side by side, and would still read out a covered one.
+      aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={() => onClose()}>
       <ThemeScope>{children}</ThemeScope>
       <StackContext.Provider value={unstacked}>{topId === id && foremost}</StackContext.Provider>

@@ -1,5 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
-import type {ReactNode} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Paged} from '../utils/paged';
@@ -24,6 +24,8 @@ interface PagedListProps<Item> extends Contents<Item> {
   header?: ReactNode;
   floating?: ReactNode;
   columns?: number;
+  /** The search and filters as one value. When it changes, the list returns to its top. */
+  filterKey?: string;
 }
 
 function Placeholder({list, empty, searching}: Contents<unknown>) {
@@ -47,6 +49,7 @@ function Placeholder({list, empty, searching}: Contents<unknown>) {
 
 // By default FlashList holds its place, which would hide a record just added at the top.
 const showNewItems = {disabled: true};
+const gutterLessHalfGap = {paddingHorizontal: 10};
 
 /** The list without a Page around it, as in a sheet. */
 export function ListBody<Item>({
@@ -59,8 +62,11 @@ export function ListBody<Item>({
   header,
   floating,
   columns,
+  filterKey,
 }: PagedListProps<Item>) {
   const refreshControl = useRefreshControl(list.refreshing, list.refresh);
+  const scroller = useRef<FlashListRef<Item>>(null);
+  useEffect(() => scroller.current?.scrollToTop(), [filterKey]);
   return (
     <View className="w-full max-w-5xl flex-1 self-center">
       {!!toolbar && <View className="gap-3 px-4 pb-1 pt-4">{toolbar}</View>}
@@ -70,6 +76,7 @@ export function ListBody<Item>({
         </View>
       )}
       <FlashList
+        ref={scroller}
         data={list.items}
         numColumns={columns}
         keyExtractor={keyOf}
@@ -102,8 +109,6 @@ export function ListBody<Item>({
     </View>
   );
 }
-
-const gutterLessHalfGap = {paddingHorizontal: 10};
 
 /** A whole screen that is a list, with its skeleton, empty and failed states. Rows are recycled. */
 export function PagedList<Item>(props: PagedListProps<Item>) {

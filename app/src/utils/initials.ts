@@ -1,10 +1,11 @@
-const LETTER = /[0-9A-Za-z\u00c0-\u024f\u0904-\u0dff]/;
+/** A whole Devanagari syllable, such as श्री, or else one letter or digit. */
+const INITIAL = /[अ-ह]\u093c?(\u094d[क-ह])*[\u093e-\u094c]?|[0-9A-Za-zÀ-ɏ]/;
 
 /** `Sai Auto Spares` → `SA` */
 export const initialsOf = (name: string) =>
   name
     .split(/\s+/)
-    .flatMap(word => LETTER.exec(word)?.[0] ?? [])
+    .flatMap(word => INITIAL.exec(word)?.[0] ?? [])
     .slice(0, 2)
     .join('')
     .toUpperCase();
