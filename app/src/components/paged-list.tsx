@@ -66,7 +66,7 @@ export function ListBody<Item>({
 }: PagedListProps<Item>) {
   const refreshControl = useRefreshControl(list.refreshing, list.refresh);
   const scroller = useRef<FlashListRef<Item>>(null);
-  useEffect(() => scroller.current?.scrollToTop(), [filterKey]);
+  useEffect(() => scroller.current?.scrollToTop({animated: false}), [filterKey]);
   return (
     <View className="w-full max-w-5xl flex-1 self-center">
       {!!toolbar && <View className="gap-3 px-4 pb-1 pt-4">{toolbar}</View>}

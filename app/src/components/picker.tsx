@@ -82,6 +82,7 @@ export function PickerSheet({
         renderItem={renderOption}
         toolbar={<SearchBar value={typed} onChange={setTyped} placeholder={t('common.search')} />}
         searching={!!q}
+        filterKey={q}
         empty={{icon: 'playlist-remove', title: t('common.states.nothingToChoose')}}
       />
     </Sheet>
