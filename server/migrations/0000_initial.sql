@@ -129,10 +129,12 @@ CREATE TABLE "commissions" (
 	"shop_name" text,
 	"order_number" integer NOT NULL,
 	"order_total_paise" bigint NOT NULL,
+	"returned_paise" bigint,
 	"rate" integer NOT NULL,
 	"amount_paise" bigint NOT NULL,
 	"status" "commission_status" DEFAULT 'accrued' NOT NULL,
-	"date" date NOT NULL
+	"date" date NOT NULL,
+	"paid_on" date
 );
 --> statement-breakpoint
 ALTER TABLE "commissions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -471,8 +473,12 @@ CREATE INDEX "claim_photos_by_photo" ON "claim_photos" USING btree ("photo_url")
 CREATE INDEX "claims_by_user" ON "claims" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "claims_by_status" ON "claims" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "incentives_by_image" ON "incentives" USING btree ("image_url") WHERE "incentives"."image_url" is not null;--> statement-breakpoint
+CREATE INDEX "commissions_by_day" ON "commissions" USING btree ("date","id");--> statement-breakpoint
 CREATE INDEX "commissions_by_salesman" ON "commissions" USING btree ("salesman_id","date","id");--> statement-breakpoint
+CREATE INDEX "commissions_by_status" ON "commissions" USING btree ("status","date","id");--> statement-breakpoint
+CREATE INDEX "commissions_unpaid" ON "commissions" USING btree ("salesman_id","date","id") WHERE "commissions"."status" = 'accrued';--> statement-breakpoint
 CREATE INDEX "commissions_by_order" ON "commissions" USING btree ("order_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "commission_once_per_delivery" ON "commissions" USING btree ("order_id") WHERE "commissions"."returned_paise" is null;--> statement-breakpoint
 CREATE INDEX "follow_ups_by_retailer" ON "follow_ups" USING btree ("retailer_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bill_number_in_use" ON "bills" USING btree (lower("bill_no"),"financial_year") WHERE not "bills"."reversed";--> statement-breakpoint
 CREATE INDEX "bills_by_order" ON "bills" USING btree ("order_id");--> statement-breakpoint

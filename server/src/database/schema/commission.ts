@@ -1,4 +1,5 @@
 import {commissionStatuses} from '@brakeline/contract';
+import {sql} from 'drizzle-orm';
 import {
   date,
   index,
@@ -8,6 +9,7 @@ import {
   primaryKey,
   text,
   unique,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import {allow, anyRow, isMe} from '../access.ts';
@@ -42,21 +44,33 @@ export const commissions = pgTable(
     salesmanId: userRef().notNull(),
     orderId: orderRef().notNull(),
     regionId: regionRef().notNull(),
+    /** Null for a shop without a name. The owner's is never copied, since it can be erased. */
     shopName: text(),
     orderNumber: integer().notNull(),
     orderTotal: paise('order_total').notNull(),
+    /** The value of the returned goods whose commission this row takes back. Null for a delivery. */
+    returned: paise('returned'),
     rate: integer().notNull(),
     amount: paise('amount').notNull(),
     status: commissionStatus().notNull().default('accrued'),
     date: date().notNull(),
+    paidOn: date(),
   },
   table => [
+    index('commissions_by_day').on(table.date, table.id),
     index('commissions_by_salesman').on(table.salesmanId, table.date, table.id),
+    index('commissions_by_status').on(table.status, table.date, table.id),
+    index('commissions_unpaid')
+      .on(table.salesmanId, table.date, table.id)
+      .where(sql`${table.status} = 'accrued'`),
     index('commissions_by_order').on(table.orderId),
+    uniqueIndex('commission_once_per_delivery')
+      .on(table.orderId)
+      .where(sql`${table.returned} is null`),
     ...allow({
       select: {...admin, salesman: isMe(table.salesmanId)},
       insert: admin,
-      update: {admin: {rows: anyRow, columns: [table.status]}},
+      update: {admin: {rows: anyRow, columns: [table.status, table.paidOn]}},
     }),
   ],
 );

@@ -1,4 +1,5 @@
 import {Module} from '@nestjs/common';
+import {CommissionService} from './commission.service.ts';
 
-@Module({})
+@Module({providers: [CommissionService], exports: [CommissionService]})
 export class CommissionModule {}
