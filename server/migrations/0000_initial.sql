@@ -84,12 +84,16 @@ CREATE TABLE "claims" (
 	"user_id" uuid NOT NULL,
 	"kind" "claim_kind" NOT NULL,
 	"incentive_id" uuid,
+	"incentive_title" text,
+	"points_cost" integer,
 	"scan_id" uuid,
 	"description" text NOT NULL,
 	"status" "claim_status" DEFAULT 'submitted' NOT NULL,
 	"decision_reason" text,
 	"decided_by" uuid,
-	"created_at" timestamp with time zone NOT NULL
+	"created_at" timestamp with time zone NOT NULL,
+	"decided_at" timestamp with time zone,
+	"fulfilled_at" timestamp with time zone
 );
 --> statement-breakpoint
 ALTER TABLE "claims" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -100,6 +104,7 @@ CREATE TABLE "incentives" (
 	"stock" integer NOT NULL,
 	"image_url" text,
 	"active" boolean DEFAULT true NOT NULL,
+	"search_key" text GENERATED ALWAYS AS (lower(regexp_replace(coalesce(title, ''), '[[:space:]-]', '', 'g'))) STORED NOT NULL,
 	CONSTRAINT "stock_not_negative" CHECK ("incentives"."stock" >= 0)
 );
 --> statement-breakpoint
@@ -299,7 +304,7 @@ ALTER TABLE "orders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "points_entries" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
-	"delta" integer NOT NULL,
+	"delta" bigint NOT NULL,
 	"reason" "points_reason" NOT NULL,
 	"ref_id" uuid NOT NULL,
 	"status" "points_status" NOT NULL,
@@ -316,7 +321,8 @@ CREATE TABLE "reward_rules" (
 	"points_per_order_value" integer,
 	"valid_from" date NOT NULL,
 	"valid_to" date,
-	"active" boolean DEFAULT true NOT NULL
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "rule_days_in_order" CHECK ("reward_rules"."valid_from" <= "reward_rules"."valid_to")
 );
 --> statement-breakpoint
 ALTER TABLE "reward_rules" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -470,8 +476,11 @@ CREATE UNIQUE INDEX "part_number_in_use" ON "products" USING btree (lower("part_
 CREATE INDEX "products_by_part_number" ON "products" USING btree ("part_number");--> statement-breakpoint
 CREATE INDEX "products_by_image" ON "products" USING btree ("image_url") WHERE "products"."image_url" is not null;--> statement-breakpoint
 CREATE INDEX "claim_photos_by_photo" ON "claim_photos" USING btree ("photo_url") WHERE "claim_photos"."photo_url" is not null;--> statement-breakpoint
+CREATE INDEX "claims_by_time" ON "claims" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "claims_by_scan" ON "claims" USING btree ("scan_id") WHERE "claims"."scan_id" is not null;--> statement-breakpoint
 CREATE INDEX "claims_by_user" ON "claims" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "claims_by_status" ON "claims" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "incentives_by_cost" ON "incentives" USING btree ("points_cost","id");--> statement-breakpoint
 CREATE INDEX "incentives_by_image" ON "incentives" USING btree ("image_url") WHERE "incentives"."image_url" is not null;--> statement-breakpoint
 CREATE INDEX "commissions_by_day" ON "commissions" USING btree ("date","id");--> statement-breakpoint
 CREATE INDEX "commissions_by_salesman" ON "commissions" USING btree ("salesman_id","date","id");--> statement-breakpoint
@@ -499,7 +508,9 @@ CREATE UNIQUE INDEX "orders_by_number" ON "orders" USING btree ("number");--> st
 CREATE INDEX "orders_by_retailer" ON "orders" USING btree ("retailer_id","number");--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("status","number");--> statement-breakpoint
 CREATE INDEX "orders_by_day" ON "orders" USING btree ("placed_on");--> statement-breakpoint
-CREATE INDEX "points_by_user" ON "points_entries" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "points_by_user" ON "points_entries" USING btree ("user_id","created_at","id","status","delta");--> statement-breakpoint
+CREATE INDEX "reward_rules_by_product" ON "reward_rules" USING btree ("product_id","role");--> statement-breakpoint
+CREATE INDEX "reward_rules_by_start" ON "reward_rules" USING btree ("valid_from","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "region_name_in_use" ON "regions" USING btree (lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "qr_codes_by_batch" ON "qr_codes" USING btree ("batch_id","serial");--> statement-breakpoint
 CREATE UNIQUE INDEX "scans_by_mechanic_day" ON "scans" USING btree ("mechanic_id","received_on","number_in_day");--> statement-breakpoint

@@ -12,7 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {allow, anyRow, canRead, isMe} from '../access.ts';
-import {instant} from '../columns.ts';
+import {instant, searchKeyOf} from '../columns.ts';
 import {upload, uploadIndex} from './media.ts';
 import {scans} from './scans.ts';
 import {userRef} from './users.ts';
@@ -28,8 +28,10 @@ export const incentives = pgTable(
     stock: integer().notNull(),
     imageUrl: upload(),
     active: boolean().notNull().default(true),
+    searchKey: searchKeyOf('title'),
   },
   table => [
+    index('incentives_by_cost').on(table.pointsCost, table.id),
     uploadIndex('incentives_by_image', table.imageUrl),
     check('stock_not_negative', sql`${table.stock} >= 0`),
     ...allow({
@@ -50,14 +52,23 @@ export const claims = pgTable(
     userId: userRef().notNull(),
     kind: claimKind().notNull(),
     incentiveId: uuid().references(() => incentives.id),
+    /** Copied from the incentive, so that editing it changes no past redemption. */
+    incentiveTitle: text(),
+    pointsCost: integer(),
     scanId: uuid().references(() => scans.id),
     description: text().notNull(),
     status: claimStatus().notNull().default('submitted'),
     decisionReason: text(),
     decidedBy: userRef(),
     createdAt: instant().notNull(),
+    decidedAt: instant(),
+    fulfilledAt: instant(),
   },
   table => [
+    index('claims_by_time').on(table.createdAt, table.id),
+    index('claims_by_scan')
+      .on(table.scanId)
+      .where(sql`${table.scanId} is not null`),
     index('claims_by_user').on(table.userId, table.createdAt, table.id),
     index('claims_by_status').on(table.status, table.createdAt, table.id),
     ...allow({

@@ -1,6 +1,17 @@
-import {pointsReasons, pointsStatuses} from '@brakeline/contract';
+import {type EarningRole, pointsReasons, pointsStatuses} from '@brakeline/contract';
 import {sql} from 'drizzle-orm';
-import {boolean, date, index, integer, pgEnum, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {allow, anyRow, isMe} from '../access.ts';
 import {instant} from '../columns.ts';
 import {productRef} from './catalogue.ts';
@@ -10,7 +21,7 @@ export const rewardRules = pgTable(
   'reward_rules',
   {
     id: uuid().primaryKey(),
-    role: userRole().notNull(),
+    role: userRole().$type<EarningRole>().notNull(),
     /** Null for the default rule. */
     productId: productRef(),
     pointsPerScan: integer().notNull(),
@@ -20,12 +31,16 @@ export const rewardRules = pgTable(
     validTo: date(),
     active: boolean().notNull().default(true),
   },
-  () =>
-    allow({
+  table => [
+    index('reward_rules_by_product').on(table.productId, table.role),
+    index('reward_rules_by_start').on(table.validFrom, table.id),
+    check('rule_days_in_order', sql`${table.validFrom} <= ${table.validTo}`),
+    ...allow({
       select: {admin: anyRow, system: anyRow},
       insert: {admin: anyRow},
       update: {admin: anyRow},
     }),
+  ],
 );
 
 export const pointsReason = pgEnum('points_reason', pointsReasons);
@@ -36,15 +51,17 @@ export const pointsEntries = pgTable(
   {
     id: uuid().primaryKey(),
     userId: userRef().notNull(),
-    delta: integer().notNull(),
+    delta: bigint({mode: 'number'}).notNull(),
     reason: pointsReason().notNull(),
     refId: uuid().notNull(),
     status: pointsStatus().notNull(),
+    /** The order's number, the reward's title or the admin's reason. */
     note: text(),
     createdAt: instant().notNull(),
   },
   table => [
-    index('points_by_user').on(table.userId, table.createdAt, table.id),
+    // With the last two columns, a balance is added up from the index alone.
+    index('points_by_user').on(table.userId, table.createdAt, table.id, table.status, table.delta),
     ...allow({
       select: {admin: anyRow, retailer: isMe(table.userId), mechanic: isMe(table.userId)},
       insert: {admin: anyRow, system: anyRow},
