@@ -1,12 +1,9 @@
 import * as z from 'zod';
-import {clientId, id, instant, pageOf, reportFilters, searching, stored} from './fields.ts';
-import {defineErrors, defineRoutes} from './route.ts';
+import {clientId, flag, id, instant, pageOf, reportFilters, searching, stored} from './fields.ts';
+import {defineErrors, defineRoutes, nothing} from './route.ts';
 
 export const scanResults = ['genuine', 'duplicate', 'invalid'] as const;
 export type ScanResult = (typeof scanResults)[number];
-
-/** The most characters that a QR code can hold. */
-const LONGEST_QR_TEXT = 7089;
 
 const scan = z.object({
   id: stored.id,
@@ -29,15 +26,25 @@ const scan = z.object({
   /** For a `duplicate`: when the code was claimed, and whether by this mechanic. */
   firstScannedAt: stored.instant.nullable(),
   firstScannedByYou: z.boolean().nullable(),
-  /** Its place among the mechanic's scans of the day on which it arrived. */
+  /** The day on which it arrived, and its place among the mechanic's scans of that day. */
+  receivedOn: stored.day,
   numberInDay: z.number(),
   scannedAt: stored.instant,
 });
 export type Scan = z.output<typeof scan>;
 
+const listedScan = scan.extend({
+  mechanicName: z.string(),
+  regionName: z.string(),
+  /** Whether the pack's batch is recalled now, even if it was not when it was scanned. */
+  batchRecalled: z.boolean(),
+});
+export type ListedScan = z.output<typeof listedScan>;
+
 const newScan = z.object({
   clientId,
-  code: z.string().min(1).max(LONGEST_QR_TEXT),
+  /** Whatever the camera read. Text that is no pack code is recorded as `invalid`. */
+  code: z.string().min(1),
   scannedAt: instant.optional(),
 });
 export type NewScan = z.output<typeof newScan>;
@@ -47,16 +54,29 @@ export const scanFilters = searching.extend({
   mechanicId: id.optional(),
   batchId: id.optional(),
   result: z.enum(scanResults).optional(),
+  recalled: flag.optional(),
+  /** Only the scans that a product complaint is linked to. */
+  reported: flag.optional(),
 });
 export type ScanFilters = z.output<typeof scanFilters>;
+
+const scansToday = z.object({day: stored.day, count: z.number(), endsAt: stored.instant});
+export type ScansToday = z.output<typeof scansToday>;
 
 export const scanRoutes = defineRoutes({
   list: {
     method: 'GET',
     path: '/scans',
-    summary: 'Scans, newest first',
+    summary: "Scans, newest first; `q` is a pack code or, among a mechanic's own, a part",
     input: scanFilters,
-    answer: pageOf(scan),
+    answer: pageOf(listedScan),
+  },
+  today: {
+    method: 'GET',
+    path: '/scans/today',
+    summary: "How many of today's scans you have used, and when the company's day ends",
+    input: nothing,
+    answer: scansToday,
   },
   record: {
     method: 'POST',

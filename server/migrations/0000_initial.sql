@@ -340,7 +340,9 @@ CREATE TABLE "qr_batches" (
 	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "qr_batches_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"product_id" uuid NOT NULL,
 	"quantity" integer NOT NULL,
+	"generated" integer DEFAULT 0 NOT NULL,
 	"status" "batch_status" DEFAULT 'active' NOT NULL,
+	"status_reason" text,
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -512,9 +514,16 @@ CREATE INDEX "points_by_user" ON "points_entries" USING btree ("user_id","create
 CREATE INDEX "reward_rules_by_product" ON "reward_rules" USING btree ("product_id","role");--> statement-breakpoint
 CREATE INDEX "reward_rules_by_start" ON "reward_rules" USING btree ("valid_from","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "region_name_in_use" ON "regions" USING btree (lower("name"));--> statement-breakpoint
+CREATE UNIQUE INDEX "qr_batches_by_number" ON "qr_batches" USING btree ("number");--> statement-breakpoint
 CREATE UNIQUE INDEX "qr_codes_by_batch" ON "qr_codes" USING btree ("batch_id","serial");--> statement-breakpoint
 CREATE UNIQUE INDEX "scans_by_mechanic_day" ON "scans" USING btree ("mechanic_id","received_on","number_in_day");--> statement-breakpoint
-CREATE UNIQUE INDEX "scans_one_genuine" ON "scans" USING btree ("code") WHERE "scans"."result" = 'genuine';--> statement-breakpoint
+CREATE UNIQUE INDEX "scans_by_code" ON "scans" USING btree ("code",nullif("result" = 'genuine', false));--> statement-breakpoint
+CREATE INDEX "scans_by_day" ON "scans" USING btree ("received_on","id");--> statement-breakpoint
+CREATE INDEX "scans_by_region" ON "scans" USING btree ("region_id","received_on","id");--> statement-breakpoint
+CREATE INDEX "scans_by_result" ON "scans" USING btree ("result","received_on","id");--> statement-breakpoint
+CREATE INDEX "scans_by_batch" ON "scans" USING btree ("batch_id","received_on","id","result");--> statement-breakpoint
+CREATE INDEX "scans_of_copies" ON "scans" USING btree ("code","mechanic_id","received_on","region_id") WHERE not "scans"."first_scanned_by_you";--> statement-breakpoint
+CREATE INDEX "scans_unrecognised" ON "scans" USING btree ("region_id","mechanic_id","received_on") WHERE "scans"."result" = 'invalid' and not "scans"."recalled";--> statement-breakpoint
 CREATE UNIQUE INDEX "deletion_requests_by_user" ON "deletion_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "phone_in_use" ON "users" USING btree ("phone");--> statement-breakpoint
 CREATE UNIQUE INDEX "email_in_use" ON "users" USING btree ("email");--> statement-breakpoint
@@ -674,15 +683,18 @@ CREATE POLICY "system_select" ON "regions" AS PERMISSIVE FOR SELECT TO "brakelin
 CREATE POLICY "admin_insert" ON "regions" AS PERMISSIVE FOR INSERT TO "brakeline_admin" WITH CHECK (true);--> statement-breakpoint
 CREATE POLICY "admin_update" ON "regions" AS PERMISSIVE FOR UPDATE TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "qr_batches" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
+CREATE POLICY "mechanic_select" ON "qr_batches" AS PERMISSIVE FOR SELECT TO "brakeline_mechanic" USING ("qr_batches"."status" = 'recalled' and (select true from scans where batch_id = "qr_batches"."id" limit 1));--> statement-breakpoint
 CREATE POLICY "system_select" ON "qr_batches" AS PERMISSIVE FOR SELECT TO "brakeline_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "qr_batches" AS PERMISSIVE FOR INSERT TO "brakeline_admin" WITH CHECK (true);--> statement-breakpoint
 CREATE POLICY "admin_update" ON "qr_batches" AS PERMISSIVE FOR UPDATE TO "brakeline_admin" USING (true);--> statement-breakpoint
+CREATE POLICY "system_update" ON "qr_batches" AS PERMISSIVE FOR UPDATE TO "brakeline_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "qr_codes" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "system_select" ON "qr_codes" AS PERMISSIVE FOR SELECT TO "brakeline_system" USING (true);--> statement-breakpoint
-CREATE POLICY "admin_insert" ON "qr_codes" AS PERMISSIVE FOR INSERT TO "brakeline_admin" WITH CHECK (true);--> statement-breakpoint
+CREATE POLICY "system_insert" ON "qr_codes" AS PERMISSIVE FOR INSERT TO "brakeline_system" WITH CHECK (true);--> statement-breakpoint
 CREATE POLICY "system_update" ON "qr_codes" AS PERMISSIVE FOR UPDATE TO "brakeline_system" USING ("qr_codes"."scanned_by" is null) WITH CHECK (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "scans" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "mechanic_select" ON "scans" AS PERMISSIVE FOR SELECT TO "brakeline_mechanic" USING ("scans"."mechanic_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
+CREATE POLICY "system_select" ON "scans" AS PERMISSIVE FOR SELECT TO "brakeline_system" USING (true);--> statement-breakpoint
 CREATE POLICY "system_insert" ON "scans" AS PERMISSIVE FOR INSERT TO "brakeline_system" WITH CHECK (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "deletion_requests" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "salesman_select" ON "deletion_requests" AS PERMISSIVE FOR SELECT TO "brakeline_salesman" USING ("deletion_requests"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint

@@ -3,6 +3,7 @@ import {sql} from 'drizzle-orm';
 import {
   boolean,
   date,
+  index,
   integer,
   pgEnum,
   pgTable,
@@ -24,15 +25,28 @@ export const qrBatches = pgTable(
     number: integer().generatedAlwaysAsIdentity(),
     productId: productRef().notNull(),
     quantity: integer().notNull(),
+    /** How many of its codes have been made so far. */
+    generated: integer().notNull().default(0),
     status: batchStatus().notNull().default('active'),
+    statusReason: text(),
     createdAt: instant().notNull(),
   },
-  () =>
-    allow({
-      select: {admin: anyRow, system: anyRow},
+  table => [
+    uniqueIndex('qr_batches_by_number').on(table.number),
+    ...allow({
+      select: {
+        admin: anyRow,
+        // The row rule of scans narrows these to the mechanic's own.
+        mechanic: sql`${table.status} = 'recalled' and (select true from scans where batch_id = ${table.id} limit 1)`,
+        system: anyRow,
+      },
       insert: {admin: anyRow},
-      update: {admin: anyRow},
+      update: {
+        admin: {rows: anyRow, columns: [table.status, table.statusReason]},
+        system: {rows: anyRow, columns: [table.generated]},
+      },
     }),
+  ],
 );
 
 export const qrCodes = pgTable(
@@ -51,7 +65,7 @@ export const qrCodes = pgTable(
     uniqueIndex('qr_codes_by_batch').on(table.batchId, table.serial),
     ...allow({
       select: {admin: anyRow, system: anyRow},
-      insert: {admin: anyRow},
+      insert: {system: anyRow},
       update: {
         system: {
           rows: sql`${table.scannedBy} is null`,
@@ -87,9 +101,22 @@ export const scans = pgTable(
   },
   table => [
     uniqueIndex('scans_by_mechanic_day').on(table.mechanicId, table.receivedOn, table.numberInDay),
-    uniqueIndex('scans_one_genuine')
-      .on(table.code)
-      .where(sql`${table.result} = 'genuine'`),
-    ...allow({select: {admin: anyRow, mechanic: isMe(table.mechanicId)}, insert: {system: anyRow}}),
+    // Nulls never clash, so a code has one genuine scan and any number of others.
+    uniqueIndex('scans_by_code').on(table.code, sql`nullif(${table.result} = 'genuine', false)`),
+    index('scans_by_day').on(table.receivedOn, table.id),
+    index('scans_by_region').on(table.regionId, table.receivedOn, table.id),
+    index('scans_by_result').on(table.result, table.receivedOn, table.id),
+    index('scans_by_batch').on(table.batchId, table.receivedOn, table.id, table.result),
+    // The counterfeit watch reads these two alone, and a genuine scan writes to neither.
+    index('scans_of_copies')
+      .on(table.code, table.mechanicId, table.receivedOn, table.regionId)
+      .where(sql`not ${table.firstScannedByYou}`),
+    index('scans_unrecognised')
+      .on(table.regionId, table.mechanicId, table.receivedOn)
+      .where(sql`${table.result} = 'invalid' and not ${table.recalled}`),
+    ...allow({
+      select: {admin: anyRow, mechanic: isMe(table.mechanicId), system: anyRow},
+      insert: {system: anyRow},
+    }),
   ],
 );

@@ -1,0 +1,23 @@
+import {readPackCode, type ScanFilters, type ScansToday} from '@brakeline/contract';
+import {Injectable} from '@nestjs/common';
+import type {Actor} from '../../platform/actor.ts';
+import {Clock} from '../../platform/clock.ts';
+import {found} from '../../platform/refusal.ts';
+import {countScansOfDay, listScans} from './scans.queries.ts';
+
+@Injectable()
+export class ScansService {
+  constructor(private readonly clock: Clock) {}
+
+  /** One mechanic's scans are few enough to search by part. Everyone's are searched by code. */
+  list({role, tx}: Actor, {q = '', reported, ...filters}: ScanFilters) {
+    const code = readPackCode(q) ?? (role === 'admin' && q);
+    return listScans(tx, {...filters, ...(code ? {code} : {q}), ...(reported && {reported})});
+  }
+
+  async today({id: mechanicId, tx}: Actor): Promise<ScansToday> {
+    const day = this.clock.today();
+    const endsAt = this.clock.local().plus({days: 1}).startOf('day').toJSDate().toISOString();
+    return {day, endsAt, ...found(await countScansOfDay(tx, {mechanicId, receivedOn: day}))};
+  }
+}
