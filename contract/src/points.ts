@@ -23,9 +23,10 @@ export type PointsAccount = z.output<typeof pointsAccount>;
 const pointsEntry = z.object({
   id: stored.id,
   userId: stored.id,
-  /** Negative with the reason `order` where goods were returned. */
   delta: z.number(),
   reason: z.enum(pointsReasons),
+  /** An `order` entry that comes from goods returned, or from undoing that. */
+  forReturn: z.boolean(),
   /** The scan, order or claim. */
   refId: stored.id,
   status: z.enum(pointsStatuses),

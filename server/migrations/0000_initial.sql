@@ -306,6 +306,7 @@ CREATE TABLE "points_entries" (
 	"user_id" uuid NOT NULL,
 	"delta" bigint NOT NULL,
 	"reason" "points_reason" NOT NULL,
+	"for_return" boolean DEFAULT false NOT NULL,
 	"ref_id" uuid NOT NULL,
 	"status" "points_status" NOT NULL,
 	"note" text,

@@ -53,6 +53,7 @@ export const pointsEntries = pgTable(
     userId: userRef().notNull(),
     delta: bigint({mode: 'number'}).notNull(),
     reason: pointsReason().notNull(),
+    forReturn: boolean().notNull().default(false),
     refId: uuid().notNull(),
     status: pointsStatus().notNull(),
     /** The order's number, the reward's title or the admin's reason. */

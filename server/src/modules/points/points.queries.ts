@@ -1,5 +1,5 @@
 import type {ById, PointsEntry} from '@brakeline/contract';
-import {and, eq, type SQL, sql} from 'drizzle-orm';
+import {and, eq, not, type SQL, sql} from 'drizzle-orm';
 import {paged} from '../../database/paging.ts';
 import {prepared, type Slots} from '../../database/prepared.ts';
 import {pointsEntries, users} from '../../database/schema/index.ts';
@@ -43,7 +43,7 @@ const isFrom = ({userId, refId}: Source) =>
 export const findOrderPoints = ({db}: Transaction, order: Source) =>
   db
     .select({
-      earned: sumOf(sql`${pointsEntries.delta} > 0`).mapWith(Number),
+      earned: sumOf(not(pointsEntries.forReturn)).mapWith(Number),
       left: sumOf(sql`true`).mapWith(Number),
     })
     .from(pointsEntries)

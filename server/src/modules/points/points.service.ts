@@ -12,7 +12,7 @@ import {findRuleInForce} from './reward-rules.queries.ts';
 type DeliveredOrder = Pick<Order, 'id' | 'number' | 'retailerId' | 'total'>;
 type DeliveredLine = Pick<OrderLine, 'productId' | 'qty' | 'unitPrice'>;
 type NewEntry = Pick<PointsEntry, 'userId' | 'delta' | 'reason' | 'refId'> &
-  Partial<Pick<PointsEntry, 'status' | 'note'>>;
+  Partial<Pick<PointsEntry, 'status' | 'note' | 'forReturn'>>;
 
 const fromOrder = ({id, number, retailerId}: DeliveredOrder) =>
   ({userId: retailerId, reason: 'order', refId: id, note: String(number)}) as const;
@@ -48,12 +48,12 @@ export class PointsService {
     await this.add(tx, {...fromOrder(order), delta: pointsForLines(rated)});
   }
 
-  /** `returnedInAll` includes earlier returns, so that rounding never adds up over several. */
+  /** `returnedInAll` covers every return that stands, so it falls when one is reversed. */
   async shrinkForReturn({tx}: Actor, order: DeliveredOrder, returnedInAll: Paise): Promise<void> {
     await lockPoints(tx, order.retailerId);
     const {earned, left} = found(await findOrderPoints(tx, fromOrder(order)));
     const delta = pointsKept(earned, order.total, returnedInAll) - left;
-    await this.add(tx, {...fromOrder(order), delta});
+    await this.add(tx, {...fromOrder(order), delta, forReturn: true});
   }
 
   /** Sets the actor's points aside for a redemption, or refuses if they have too few. */
