@@ -10,9 +10,11 @@ import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
 import {found, invalidInput, Refusal} from '../../platform/refusal.ts';
 import {AuditService} from '../audit/audit.service.ts';
+import {CommissionService} from '../commission/commission.service.ts';
 import {findBillsOfOrder} from '../ledger/bills.queries.ts';
 import {BillsService} from '../ledger/bills.service.ts';
 import {NotificationsService} from '../notifications/notifications.service.ts';
+import {PointsService} from '../points/points.service.ts';
 import {retailerFor} from '../trade/retailer.ts';
 import {
   findLines,
@@ -32,6 +34,8 @@ export class OrderStatusService {
     private readonly clock: Clock,
     private readonly orders: OrdersService,
     private readonly bills: BillsService,
+    private readonly commission: CommissionService,
+    private readonly points: PointsService,
     private readonly notifications: NotificationsService,
     private readonly audit: AuditService,
   ) {}
@@ -53,6 +57,7 @@ export class OrderStatusService {
       at: this.clock.now(),
     });
     if (status === 'dispatched') await this.dispatch(actor, order, change);
+    if (status === 'delivered') await this.deliver(actor, order);
     if (status === 'cancelled' && order.billed) await this.bills.reverseAllOf(actor, id, reason);
     await this.audit.record(actor, 'update', 'order', id, {status, total, reason});
     return this.orders.get(actor, id);
@@ -83,6 +88,11 @@ export class OrderStatusService {
     if (total === 0) throw new Refusal('cut_invalid');
     await updateOrder(tx, orderId, {total});
     return total;
+  }
+
+  private async deliver(actor: Actor, order: OrderRow): Promise<void> {
+    await this.commission.accrue(actor, order);
+    await this.points.awardForDelivery(actor, order, await findLines(actor.tx, {id: order.id}));
   }
 
   /** The company's own van has no tracking number, so either that or the carrier is enough. */
