@@ -18,6 +18,7 @@ export interface Device {
   crashReports?: CrashReports;
   openSettings?: () => Promise<void>;
   share?: (text: string) => Promise<void>;
+  browserTab?: BrowserTab;
 }
 
 export interface Keychain {
@@ -101,4 +102,13 @@ export interface CrashReports {
   reportError(error: unknown): void;
   /** `path` is the route's pattern, such as `/orders/:id`, so that it holds nobody's data. */
   reportFailedCall(call: {method: string; path: string; status?: number}): void;
+}
+
+export interface BrowserTab {
+  /** What every screen's address starts with, such as `/desk`. */
+  basePath: string;
+  /** Drops the last screen's address and title. */
+  reset(): void;
+  /** Tells screen readers the language, and the browser's own controls the theme. */
+  describe(page: {language: string; dark: boolean}): void;
 }

@@ -1,0 +1,5 @@
+#root {
+  display: flex;
+  height: 100dvh;
+  overflow: hidden;
+}

@@ -1,0 +1,5 @@
+import type {Screens} from '../screen';
+
+export type BatchesParams = Record<never, never>;
+
+export const batchesScreens: Screens<BatchesParams> = {};

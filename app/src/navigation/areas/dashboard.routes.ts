@@ -1,0 +1,5 @@
+import type {Screens} from '../screen';
+
+export type DashboardParams = Record<never, never>;
+
+export const dashboardScreens: Screens<DashboardParams> = {};

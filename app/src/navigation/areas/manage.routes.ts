@@ -1,0 +1,5 @@
+import type {Screens} from '../screen';
+
+export type ManageParams = Record<never, never>;
+
+export const manageScreens: Screens<ManageParams> = {};

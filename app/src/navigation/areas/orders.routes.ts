@@ -1,0 +1,5 @@
+import type {Screens} from '../screen';
+
+export type OrdersParams = Record<never, never>;
+
+export const ordersScreens: Screens<OrdersParams> = {};

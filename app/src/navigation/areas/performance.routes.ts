@@ -1,0 +1,5 @@
+import type {Screens} from '../screen';
+
+export type PerformanceParams = Record<never, never>;
+
+export const performanceScreens: Screens<PerformanceParams> = {};

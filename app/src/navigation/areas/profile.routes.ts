@@ -1,0 +1,5 @@
+import type {Screens} from '../screen';
+
+export type ProfileParams = Record<never, never>;
+
+export const profileScreens: Screens<ProfileParams> = {};

@@ -1,0 +1,5 @@
+import type {Screens} from '../screen';
+
+export type RewardsParams = Record<never, never>;
+
+export const rewardsScreens: Screens<RewardsParams> = {};

@@ -1,0 +1,5 @@
+import type {Screens} from '../screen';
+
+export type UsersParams = Record<never, never>;
+
+export const usersScreens: Screens<UsersParams> = {};

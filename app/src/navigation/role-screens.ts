@@ -1,0 +1,88 @@
+import type {Role} from '@brakeline/contract';
+import {approvalsScreens, type ApprovalsParams} from './areas/approvals.routes';
+import {batchesScreens, type BatchesParams} from './areas/batches.routes';
+import {catalogueScreens, type CatalogueParams} from './areas/catalogue.routes';
+import {collectionsScreens, type CollectionsParams} from './areas/collections.routes';
+import {dashboardScreens, type DashboardParams} from './areas/dashboard.routes';
+import {importsScreens, type ImportsParams} from './areas/imports.routes';
+import {ledgerScreens, type LedgerParams} from './areas/ledger.routes';
+import {manageScreens, type ManageParams} from './areas/manage.routes';
+import {newsScreens, type NewsParams} from './areas/news.routes';
+import {ordersScreens, type OrdersParams} from './areas/orders.routes';
+import {performanceScreens, type PerformanceParams} from './areas/performance.routes';
+import {profileScreens, type ProfileParams} from './areas/profile.routes';
+import {retailersScreens, type RetailersParams} from './areas/retailers.routes';
+import {rewardsScreens, type RewardsParams} from './areas/rewards.routes';
+import {scansScreens, type ScansParams} from './areas/scans.routes';
+import {usersScreens, type UsersParams} from './areas/users.routes';
+import type {Screen} from './screen';
+
+type AllParams = ApprovalsParams &
+  BatchesParams &
+  CatalogueParams &
+  CollectionsParams &
+  DashboardParams &
+  ImportsParams &
+  LedgerParams &
+  ManageParams &
+  NewsParams &
+  OrdersParams &
+  PerformanceParams &
+  ProfileParams &
+  RetailersParams &
+  RewardsParams &
+  ScansParams &
+  UsersParams;
+
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type -- React Navigation reads its types from here */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AllParams {}
+  }
+}
+/* eslint-enable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type */
+
+const allScreens: Record<string, Screen> = {
+  ...approvalsScreens,
+  ...batchesScreens,
+  ...catalogueScreens,
+  ...collectionsScreens,
+  ...dashboardScreens,
+  ...importsScreens,
+  ...ledgerScreens,
+  ...manageScreens,
+  ...newsScreens,
+  ...ordersScreens,
+  ...performanceScreens,
+  ...profileScreens,
+  ...retailersScreens,
+  ...rewardsScreens,
+  ...scansScreens,
+  ...usersScreens,
+};
+
+const tabOrder = {
+  retailer: ['Catalogue', 'Cart', 'Orders', 'Ledger', 'Rewards', 'News'],
+  mechanic: ['Scan', 'History', 'Points', 'News'],
+  salesman: ['Retailers', 'BookOrder', 'Collections', 'Performance', 'News'],
+  admin: ['Dashboard', 'Approvals', 'Manage', 'Broadcast', 'News'],
+} as const satisfies Record<Role, readonly string[]>;
+
+export type TabScreen = Screen &
+  Required<Pick<Screen, 'tab'>> & {name: (typeof tabOrder)[Role][number]};
+
+export interface RoleScreens {
+  tabs: TabScreen[];
+  details: (Screen & {name: string})[];
+}
+
+export function screensFor(role: Role): RoleScreens {
+  const tabs = tabOrder[role].flatMap(name => {
+    const screen = allScreens[name];
+    return screen?.tab ? [{...screen, tab: screen.tab, name}] : [];
+  });
+  const details = Object.entries(allScreens)
+    .map(([name, screen]) => ({...screen, name}))
+    .filter(({name, roles}) => roles.includes(role) && !tabs.some(tab => tab.name === name));
+  return {tabs, details};
+}
