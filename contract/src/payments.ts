@@ -10,6 +10,7 @@ import {
   mediaUrl,
   pageOf,
   paging,
+  reason,
   reportFilters,
   searching,
   stored,
@@ -34,10 +35,17 @@ export const payment = z.object({
   reference: z.string(),
   paidOn: stored.day,
   billId: stored.id.nullable(),
+  billNo: z.string().nullable(),
   receiptUrl: z.string().nullable(),
   status: z.enum(paymentStatuses),
+  /** It was verified, then returned by the bank. Its status is `rejected`. */
+  bounced: z.boolean(),
   decisionReason: z.string().nullable(),
+  /** Another payment that is probably the same money. */
+  likelyRepeatOf: stored.id.nullable(),
   recordedBy: stored.id,
+  /** Null where the caller may not read that person. */
+  recordedByName: z.string().nullable(),
   createdAt: stored.instant,
 });
 export type Payment = z.output<typeof payment>;
@@ -55,6 +63,9 @@ const newPayment = z
   })
   .refine(({mode, reference}) => mode === 'cash' || reference, failsWith('required', 'reference'));
 export type NewPayment = z.output<typeof newPayment>;
+
+const bounce = z.object({id, clientId, reason, charge: amount.optional()});
+export type Bounce = z.output<typeof bounce>;
 
 export const paymentFilters = searching.extend({
   ...reportFilters,
@@ -75,7 +86,7 @@ export const paymentRoutes = defineRoutes({
   record: {
     method: 'POST',
     path: '/payments',
-    summary: "Record a payment; an admin's is verified at once",
+    summary: "Record a payment; an admin's is verified at once, unless it is post-dated",
     input: newPayment,
     answer: payment,
   },
@@ -93,9 +104,17 @@ export const paymentRoutes = defineRoutes({
     input: decision,
     answer: payment,
   },
+  bounce: {
+    method: 'POST',
+    path: '/payments/:id/bounce',
+    summary: 'Take back a verified payment that the bank returned, with any charge for it',
+    input: bounce,
+    answer: payment,
+  },
 });
 
 export const paymentErrors = defineErrors({
   cheque_not_due: [422, 'A post-dated cheque cannot be verified before its date.'],
+  payment_not_verified: [409, 'Only a verified payment can be taken back.'],
   paid_in_future: [422, 'Only a cheque can carry a future date.'],
 });

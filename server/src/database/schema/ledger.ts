@@ -69,6 +69,7 @@ export const payments = pgTable(
     billId: uuid().references(() => bills.id),
     receiptUrl: upload(),
     status: paymentStatus().notNull().default('pending_verification'),
+    bounced: boolean().notNull().default(false),
     decisionReason: text(),
     decidedBy: userRef(),
     recordedBy: userRef().notNull(),
@@ -83,13 +84,18 @@ export const payments = pgTable(
       index('payments_by_retailer').on(table.retailerId, table.createdAt, table.id),
       index('payments_by_status').on(table.status, table.createdAt, table.id),
       index('payments_by_day').on(table.paidOn),
+      index('payments_by_amount').on(table.retailerId, table.amount),
       uploadIndex('payments_by_receipt', table.receiptUrl),
       check('payment_is_positive', sql`${table.amount} > 0`),
+      check('bounced_is_rejected', sql`not ${table.bounced} or ${table.status} = 'rejected'`),
       ...allow({
         select: trade,
         insert: {admin: anyRow, salesman: record(trade.salesman), retailer: record(trade.retailer)},
         update: {
-          admin: {rows: anyRow, columns: [table.status, table.decisionReason, table.decidedBy]},
+          admin: {
+            rows: anyRow,
+            columns: [table.status, table.bounced, table.decisionReason, table.decidedBy],
+          },
         },
       }),
     ];
@@ -115,11 +121,17 @@ export const ledgerEntries = pgTable(
     dueDate: date(),
     /** The bill that a credit goes to first. */
     billId: uuid().references(() => bills.id),
+    orderId: orderRef(),
+    /** Goods returned from the order, before tax. A reversal holds the negative. */
+    returnedValue: paise('returned_value'),
     reversesId: uuid().references((): AnyPgColumn => ledgerEntries.id),
     reason: text(),
   },
   table => [
     index('ledger_by_retailer').on(table.retailerId, table.date, table.sequence),
+    index('ledger_returns_by_order')
+      .on(table.orderId)
+      .where(sql`${table.returnedValue} is not null`),
     uniqueIndex('ledger_once_per_record').on(table.refId, table.type),
     check(
       'debit_or_credit',
@@ -141,7 +153,7 @@ export const openItems = pgTable(
     open: paise('open').notNull(),
   },
   table => [
-    index('open_items_by_retailer').on(table.retailerId, table.dueDate),
+    index('open_items_by_retailer').on(table.retailerId, table.dueDate, table.open),
     ...allow({select: tradeOf(table.retailerId), insert: {admin: anyRow}, delete: {admin: anyRow}}),
   ],
 );

@@ -1,4 +1,6 @@
 import {Module} from '@nestjs/common';
+import {CollectionsController} from './collections.controller.ts';
+import {CollectionsService} from './collections.service.ts';
 
-@Module({})
+@Module({controllers: [CollectionsController], providers: [CollectionsService]})
 export class CollectionsModule {}

@@ -11,7 +11,7 @@ export interface Posting {
   reversesId: string | null;
 }
 
-export interface OpenItem {
+interface Debt {
   entryId: string;
   dueDate: string;
   open: Paise;
@@ -21,7 +21,7 @@ export interface OpenItem {
  * What is unpaid of each debit in one retailer's ledger, given oldest first. A credit goes to the
  * bill that it names and the rest to the oldest due. A reversed entry counts as never made.
  */
-export function allocate(ledger: readonly Posting[]): OpenItem[] {
+export function allocate(ledger: readonly Posting[]): Debt[] {
   const reversed = new Set(ledger.map(({reversesId}) => reversesId));
   const standing = ledger.filter(({id, reversesId}) => !reversesId && !reversed.has(id));
   const debts = new Map(
@@ -33,7 +33,7 @@ export function allocate(ledger: readonly Posting[]): OpenItem[] {
       ]),
   );
 
-  const leftAfterPaying = (debt: OpenItem | undefined, credit: Paise): Paise => {
+  const leftAfterPaying = (debt: Debt | undefined, credit: Paise): Paise => {
     if (!debt) return credit;
     const paid = Math.min(debt.open, credit);
     debt.open -= paid;

@@ -1,17 +1,22 @@
 import type {ById} from '@brakeline/contract';
-import {and, eq, not} from 'drizzle-orm';
+import {and, eq, getTableColumns, not} from 'drizzle-orm';
 import {prepared, type Slots} from '../../database/prepared.ts';
-import {bills, orders} from '../../database/schema/index.ts';
-import type {Transaction} from '../../database/transaction.ts';
+import {bills, media, orders} from '../../database/schema/index.ts';
+import type {Db, Transaction} from '../../database/transaction.ts';
 import {insertMany} from '../../database/writes.ts';
 
 export type BillRow = typeof bills.$inferInsert;
 
-export const findBill = ({db}: Transaction, id: string) =>
-  db.select().from(bills).where(eq(bills.id, id));
+export const billFileType = sql<string | null>`
+  (select ${media.type} from ${media} where ${eq(media.url, bills.fileUrl)})`;
+
+const selectBills = (db: Db) =>
+  db.select({...getTableColumns(bills), fileType: billFileType}).from(bills);
+
+export const findBill = ({db}: Transaction, id: string) => selectBills(db).where(eq(bills.id, id));
 
 export const findBillsOfOrder = prepared((db, {id}: Slots<ById>) =>
-  db.select().from(bills).where(eq(bills.orderId, id)).orderBy(bills.billDate, bills.id),
+  selectBills(db).where(eq(bills.orderId, id)).orderBy(bills.billDate, bills.id),
 );
 
 export const insertBills = (tx: Transaction, rows: BillRow[]) => insertMany(tx, bills, rows);
@@ -24,9 +29,10 @@ export const lockOrderToBill = ({db}: Transaction, id: string) =>
     .where(eq(orders.id, id))
     .for('share');
 
-export const markOrderBillsReversed = ({db}: Transaction, orderId: string) =>
+/** Gives only the bills that still stood. */
+export const markBillsReversed = ({db}: Transaction, by: 'id' | 'orderId', id: string) =>
   db
     .update(bills)
     .set({reversed: true})
-    .where(and(eq(bills.orderId, orderId), not(bills.reversed)))
+    .where(and(eq(bills[by], id), not(bills.reversed)))
     .returning({id: bills.id});

@@ -11,7 +11,7 @@ import {
   findBill,
   insertBills,
   lockOrderToBill,
-  markOrderBillsReversed,
+  markBillsReversed,
 } from './bills.queries.ts';
 import {LedgerService} from './ledger.service.ts';
 
@@ -38,10 +38,11 @@ export class BillsService {
     await insertBills(actor.tx, bills);
     await this.ledger.post(
       actor,
-      bills.map(({id, retailerId, billNo, amount, billDate, dueDate}) => ({
+      bills.map(({id, retailerId, orderId, billNo, amount, billDate, dueDate}) => ({
         type: 'bill',
         refId: id,
         retailerId,
+        orderId,
         reference: billNo,
         debit: amount,
         date: billDate,
@@ -50,8 +51,23 @@ export class BillsService {
     );
   }
 
+  /** A credit may name only a bill of its own retailer. */
+  async checkNamed(
+    {tx}: Actor,
+    billId: string | null | undefined,
+    retailerId: string,
+  ): Promise<void> {
+    if (billId) found((await findBill(tx, billId)).filter(bill => bill.retailerId === retailerId));
+  }
+
+  async reverse(actor: Actor, id: string, reason: string): Promise<void> {
+    const [stood] = await markBillsReversed(actor.tx, 'id', id);
+    if (!stood) throw new Refusal('already_reversed');
+    await this.ledger.reverse(actor, [id], reason);
+  }
+
   async reverseAllOf(actor: Actor, orderId: string, reason: string | undefined): Promise<void> {
-    const reversed = await markOrderBillsReversed(actor.tx, orderId);
+    const reversed = await markBillsReversed(actor.tx, 'orderId', orderId);
     await this.ledger.reverse(
       actor,
       reversed.map(({id}) => id),

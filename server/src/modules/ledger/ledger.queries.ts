@@ -1,19 +1,11 @@
-import {and, eq, lt, type SQLWrapper, sql} from 'drizzle-orm';
+import {and, eq, isNotNull, lt, type SQLWrapper, sql} from 'drizzle-orm';
 import {isAnyOf} from '../../database/filters.ts';
-import {paged} from '../../database/paging.ts';
 import {prepared, type Slots} from '../../database/prepared.ts';
-import {ledgerEntries, openItems, users} from '../../database/schema/index.ts';
+import {ledgerEntries, openItems, orders, users} from '../../database/schema/index.ts';
 import type {Transaction} from '../../database/transaction.ts';
 import {insertMany} from '../../database/writes.ts';
 
 export type NewEntry = typeof ledgerEntries.$inferInsert;
-
-export const listEntries = paged({
-  select: db => db.select().from(ledgerEntries).$dynamic(),
-  where: ({retailerId}: Slots<{retailerId: string}>) => [eq(ledgerEntries.retailerId, retailerId)],
-  orderBy: {date: ledgerEntries.date, sequence: ledgerEntries.sequence},
-  descending: true,
-});
 
 /** A retailer's balance and overdue amount, as columns for any query. */
 export const duesOf = (retailerId: SQLWrapper, today: SQLWrapper) => ({
@@ -61,3 +53,13 @@ export async function replaceOpenItems(
   await tx.db.delete(openItems).where(isAnyOf(openItems.retailerId, retailerIds));
   await insertMany(tx, openItems, items);
 }
+
+/** The lock makes the returns against one order take turns. */
+export const lockOrderToReturn = ({db}: Transaction, id: string) =>
+  db.select().from(orders).where(eq(orders.id, id)).for('no key update');
+
+export const findReturned = ({db}: Transaction, orderId: string) =>
+  db
+    .select({returnedInAll: sql`coalesce(sum(${ledgerEntries.returnedValue}), 0)`.mapWith(Number)})
+    .from(ledgerEntries)
+    .where(and(eq(ledgerEntries.orderId, orderId), isNotNull(ledgerEntries.returnedValue)));

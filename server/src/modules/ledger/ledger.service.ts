@@ -1,17 +1,12 @@
-import type {LedgerFilters} from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
 import {newId} from '../../database/ids.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
-import {found} from '../../platform/refusal.ts';
-import {retailerFor} from '../trade/retailer.ts';
 import {allocate} from './allocation.ts';
 import {
-  findDues,
   findEntriesOf,
   findPostings,
   insertEntries,
-  listEntries,
   lockRetailers,
   type NewEntry,
   replaceOpenItems,
@@ -20,15 +15,6 @@ import {
 @Injectable()
 export class LedgerService {
   constructor(private readonly clock: Clock) {}
-
-  async list(actor: Actor, filters: LedgerFilters) {
-    const {id} = await retailerFor(actor, filters.retailerId);
-    const [page, dues] = await Promise.all([
-      listEntries(actor.tx, {...filters, retailerId: id}),
-      findDues(actor.tx, {id, today: this.clock.today()}),
-    ]);
-    return {...page, ...found(dues)};
-  }
 
   /** The only way into the ledger, for one entry or a whole import. It keeps the open items current. */
   async post({tx}: Actor, entries: Omit<NewEntry, 'id'>[]): Promise<void> {
@@ -46,21 +32,24 @@ export class LedgerService {
     await replaceOpenItems(tx, retailerIds, stillOpen.flat());
   }
 
-  /** Undoes the entries of these bills or payments, each by an opposite entry dated today. */
+  /** Undoes the entries of these records, each by an opposite entry that never precedes it. */
   async reverse(actor: Actor, refIds: string[], reason: string | undefined): Promise<void> {
+    const today = this.clock.today();
     const entries = await findEntriesOf(actor.tx, refIds);
     await this.post(
       actor,
-      entries.map(({id, retailerId, refId, reference, mode, debit, credit}) => ({
+      entries.map(({id, retailerId, refId, orderId, reference, mode, ...undone}) => ({
         type: 'reversal',
         reversesId: id,
         retailerId,
         refId,
+        orderId,
         reference,
         mode,
-        debit: credit,
-        credit: debit,
-        date: this.clock.today(),
+        debit: undone.credit,
+        credit: undone.debit,
+        returnedValue: undone.returnedValue && -undone.returnedValue,
+        date: undone.date > today ? undone.date : today,
         reason,
       })),
     );

@@ -1,4 +1,5 @@
 import {
+  type Bounce,
   type ById,
   type Decision,
   type NewPayment,
@@ -10,10 +11,14 @@ import {Controller} from '@nestjs/common';
 import type {Actor} from '../../platform/actor.ts';
 import {Allow, CurrentActor, Input, Serves} from '../../platform/http/decorators.ts';
 import {PaymentsService} from './payments.service.ts';
+import {ReversalsService} from './reversals.service.ts';
 
 @Controller()
 export class PaymentsController {
-  constructor(private readonly payments: PaymentsService) {}
+  constructor(
+    private readonly payments: PaymentsService,
+    private readonly reversals: ReversalsService,
+  ) {}
 
   @Serves(paymentRoutes.list)
   @Allow('admin', 'salesman', 'retailer')
@@ -43,5 +48,11 @@ export class PaymentsController {
   @Allow('admin')
   decide(@CurrentActor() actor: Actor, @Input() decision: Decision) {
     return this.payments.decide(actor, decision);
+  }
+
+  @Serves(paymentRoutes.bounce)
+  @Allow('admin')
+  bounce(@CurrentActor() actor: Actor, @Input() bounce: Bounce) {
+    return this.reversals.bounce(actor, bounce);
   }
 }

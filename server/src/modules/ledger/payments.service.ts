@@ -1,4 +1,11 @@
-import type {Decision, NewPayment, Paging, Payment, PaymentFilters} from '@brakeline/contract';
+import type {
+  Decision,
+  NewPayment,
+  NotificationKind,
+  Paging,
+  Payment,
+  PaymentFilters,
+} from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
 import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
@@ -8,15 +15,16 @@ import {AuditService} from '../audit/audit.service.ts';
 import {MediaService} from '../media/media.service.ts';
 import {NotificationsService} from '../notifications/notifications.service.ts';
 import {retailerFor} from '../trade/retailer.ts';
-import {findBill} from './bills.queries.ts';
+import {BillsService} from './bills.service.ts';
 import {LedgerService} from './ledger.service.ts';
-import {decideIfPending, findPayment, insertPayment, listPayments} from './payments.queries.ts';
+import {decideIf, findPayment, insertPayment, listPayments} from './payments.queries.ts';
 
 @Injectable()
 export class PaymentsService {
   constructor(
     private readonly clock: Clock,
     private readonly ledger: LedgerService,
+    private readonly bills: BillsService,
     private readonly media: MediaService,
     private readonly notifications: NotificationsService,
     private readonly audit: AuditService,
@@ -42,38 +50,35 @@ export class PaymentsService {
   }
 
   async decide(actor: Actor, {id, decision, reason}: Decision): Promise<Payment> {
-    const {retailerId, amount, mode, reference, paidOn, billId} = await this.get(actor, id);
+    const payment = await this.get(actor, id);
     const status = decision === 'approve' ? 'verified' : 'rejected';
-    if (
-      !(await decideIfPending(actor.tx, id, {status, decisionReason: reason, decidedBy: actor.id}))
-    ) {
+    const verdict = {status, decisionReason: reason, decidedBy: actor.id} as const;
+    if (!(await decideIf(actor.tx, id, 'pending_verification', verdict)))
       throw new Refusal('already_decided');
-    }
-    if (status === 'verified') {
-      if (paidOn > this.clock.today()) throw new Refusal('cheque_not_due');
-      await this.ledger.post(actor, [
-        {
-          type: 'payment',
-          refId: id,
-          retailerId,
-          reference,
-          mode,
-          credit: amount,
-          date: paidOn,
-          billId,
-        },
-      ]);
-    }
-    await this.audit.record(actor, decision, 'payment', id, {amount, reason});
-    const {assignedSalesmanId} = await retailerFor(actor, retailerId);
-    await this.notifications.notify(actor, {
-      kind: `payment_${status}`,
-      recordId: id,
-      subjectId: retailerId,
-      amount,
-      to: [retailerId, assignedSalesmanId],
-    });
+    if (status === 'verified') await this.credit(actor, payment);
+    await this.audit.record(actor, decision, 'payment', id, {amount: payment.amount, reason});
+    await this.announce(actor, `payment_${status}`, payment);
     return this.get(actor, id);
+  }
+
+  /** Undoes a verified payment. It ends as rejected, so that no total counts it as received. */
+  async takeBack(
+    actor: Actor,
+    id: string,
+    {reason, bounced}: {reason: string; bounced: boolean},
+  ): Promise<Payment> {
+    const payment = await this.get(actor, id);
+    const verdict = {
+      status: 'rejected',
+      bounced,
+      decisionReason: reason,
+      decidedBy: actor.id,
+    } as const;
+    if (!(await decideIf(actor.tx, id, 'verified', verdict)))
+      throw new Refusal('payment_not_verified');
+    await this.ledger.reverse(actor, [id], reason);
+    await this.announce(actor, bounced ? 'payment_bounced' : 'payment_rejected', payment);
+    return {...payment, ...verdict};
   }
 
   private async create(actor: Actor, id: string, payment: NewPayment): Promise<void> {
@@ -81,8 +86,7 @@ export class PaymentsService {
     const today = this.clock.today();
     const {paidOn = today, amount, mode, billId} = payment;
     if (paidOn > today && mode !== 'cheque') throw new Refusal('paid_in_future');
-    if (billId)
-      found((await findBill(actor.tx, billId)).filter(bill => bill.retailerId === retailerId));
+    await this.bills.checkNamed(actor, billId, retailerId);
     await this.media.attach(actor, [payment.receiptUrl]);
     await insertPayment(actor.tx, {
       ...payment,
@@ -94,9 +98,10 @@ export class PaymentsService {
       createdAt: this.clock.now(),
     });
 
-    if (actor.role === 'admin') {
+    if (actor.role === 'admin' && paidOn <= today) {
       await this.decide(actor, {id, decision: 'approve'});
     } else {
+      await this.audit.record(actor, 'create', 'payment', id, {amount, paidOn});
       await this.notifications.notify(actor, {
         kind: 'payment_recorded',
         recordId: id,
@@ -106,5 +111,28 @@ export class PaymentsService {
         toAdmins: true,
       });
     }
+  }
+
+  private async credit(actor: Actor, payment: Payment): Promise<void> {
+    const {id: refId, retailerId, amount: credit, mode, reference, paidOn: date, billId} = payment;
+    if (date > this.clock.today()) throw new Refusal('cheque_not_due');
+    await this.ledger.post(actor, [
+      {type: 'payment', refId, retailerId, reference, mode, credit, date, billId},
+    ]);
+  }
+
+  private async announce(
+    actor: Actor,
+    kind: NotificationKind,
+    {id, retailerId, amount}: Payment,
+  ): Promise<void> {
+    const {assignedSalesmanId} = await retailerFor(actor, retailerId);
+    await this.notifications.notify(actor, {
+      kind,
+      recordId: id,
+      subjectId: retailerId,
+      amount,
+      to: [retailerId, assignedSalesmanId],
+    });
   }
 }
