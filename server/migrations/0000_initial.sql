@@ -189,6 +189,8 @@ CREATE TABLE "ledger_entries" (
 	"date" date NOT NULL,
 	"due_date" date,
 	"bill_id" uuid,
+	"order_id" uuid,
+	"returned_value_paise" bigint,
 	"reverses_id" uuid,
 	"reason" text,
 	CONSTRAINT "debit_or_credit" CHECK (least("ledger_entries"."debit_paise", "ledger_entries"."credit_paise") = 0 and "ledger_entries"."debit_paise" <> "ledger_entries"."credit_paise")
@@ -215,11 +217,13 @@ CREATE TABLE "payments" (
 	"bill_id" uuid,
 	"receipt_url" text,
 	"status" "payment_status" DEFAULT 'pending_verification' NOT NULL,
+	"bounced" boolean DEFAULT false NOT NULL,
 	"decision_reason" text,
 	"decided_by" uuid,
 	"recorded_by" uuid NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	CONSTRAINT "payment_is_positive" CHECK ("payments"."amount_paise" > 0)
+	CONSTRAINT "payment_is_positive" CHECK ("payments"."amount_paise" > 0),
+	CONSTRAINT "bounced_is_rejected" CHECK (not "payments"."bounced" or "payments"."status" = 'rejected')
 );
 --> statement-breakpoint
 ALTER TABLE "payments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -437,6 +441,7 @@ ALTER TABLE "bills" ADD CONSTRAINT "bills_order_id_orders_id_fk" FOREIGN KEY ("o
 ALTER TABLE "bills" ADD CONSTRAINT "bills_file_url_media_url_fk" FOREIGN KEY ("file_url") REFERENCES "public"."media"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_retailer_id_users_id_fk" FOREIGN KEY ("retailer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_bill_id_bills_id_fk" FOREIGN KEY ("bill_id") REFERENCES "public"."bills"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_reverses_id_ledger_entries_id_fk" FOREIGN KEY ("reverses_id") REFERENCES "public"."ledger_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "open_items" ADD CONSTRAINT "open_items_entry_id_ledger_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."ledger_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_retailer_id_users_id_fk" FOREIGN KEY ("retailer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -497,12 +502,14 @@ CREATE INDEX "bills_by_order" ON "bills" USING btree ("order_id");--> statement-
 CREATE INDEX "bills_by_retailer" ON "bills" USING btree ("retailer_id");--> statement-breakpoint
 CREATE INDEX "bills_by_file" ON "bills" USING btree ("file_url") WHERE "bills"."file_url" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_by_retailer" ON "ledger_entries" USING btree ("retailer_id","date","sequence");--> statement-breakpoint
+CREATE INDEX "ledger_returns_by_order" ON "ledger_entries" USING btree ("order_id") WHERE "ledger_entries"."returned_value_paise" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_once_per_record" ON "ledger_entries" USING btree ("ref_id","type");--> statement-breakpoint
-CREATE INDEX "open_items_by_retailer" ON "open_items" USING btree ("retailer_id","due_date");--> statement-breakpoint
+CREATE INDEX "open_items_by_retailer" ON "open_items" USING btree ("retailer_id","due_date","open_paise");--> statement-breakpoint
 CREATE INDEX "payments_by_time" ON "payments" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "payments_by_retailer" ON "payments" USING btree ("retailer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "payments_by_status" ON "payments" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "payments_by_day" ON "payments" USING btree ("paid_on");--> statement-breakpoint
+CREATE INDEX "payments_by_amount" ON "payments" USING btree ("retailer_id","amount_paise");--> statement-breakpoint
 CREATE INDEX "payments_by_receipt" ON "payments" USING btree ("receipt_url") WHERE "payments"."receipt_url" is not null;--> statement-breakpoint
 CREATE INDEX "media_by_owner" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "campaigns_by_image" ON "campaigns" USING btree ("image_url") WHERE "campaigns"."image_url" is not null;--> statement-breakpoint

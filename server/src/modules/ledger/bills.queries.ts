@@ -1,5 +1,5 @@
 import type {ById} from '@brakeline/contract';
-import {and, eq, getTableColumns, not} from 'drizzle-orm';
+import {and, eq, getTableColumns, not, sql} from 'drizzle-orm';
 import {prepared, type Slots} from '../../database/prepared.ts';
 import {bills, media, orders} from '../../database/schema/index.ts';
 import type {Db, Transaction} from '../../database/transaction.ts';
