@@ -53,8 +53,8 @@ export const scanFilters = searching.extend({
   ...reportFilters,
   mechanicId: id.optional(),
   batchId: id.optional(),
-  result: z.enum(scanResults).optional(),
-  recalled: flag.optional(),
+  /** An `invalid` scan is either `unrecognised` or `recalled`. */
+  result: z.enum([...scanResults, 'unrecognised', 'recalled']).optional(),
   /** Only the scans that a product complaint is linked to. */
   reported: flag.optional(),
 });

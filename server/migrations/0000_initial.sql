@@ -528,7 +528,7 @@ CREATE UNIQUE INDEX "scans_by_mechanic_day" ON "scans" USING btree ("mechanic_id
 CREATE UNIQUE INDEX "scans_by_code" ON "scans" USING btree ("code",nullif("result" = 'genuine', false));--> statement-breakpoint
 CREATE INDEX "scans_by_day" ON "scans" USING btree ("received_on","id");--> statement-breakpoint
 CREATE INDEX "scans_by_region" ON "scans" USING btree ("region_id","received_on","id");--> statement-breakpoint
-CREATE INDEX "scans_by_result" ON "scans" USING btree ("result","received_on","id");--> statement-breakpoint
+CREATE INDEX "scans_by_result" ON "scans" USING btree ("result","received_on","id","recalled");--> statement-breakpoint
 CREATE INDEX "scans_by_batch" ON "scans" USING btree ("batch_id","received_on","id","result");--> statement-breakpoint
 CREATE INDEX "scans_of_copies" ON "scans" USING btree ("code","mechanic_id","received_on","region_id") WHERE not "scans"."first_scanned_by_you";--> statement-breakpoint
 CREATE INDEX "scans_unrecognised" ON "scans" USING btree ("region_id","mechanic_id","received_on") WHERE "scans"."result" = 'invalid' and not "scans"."recalled";--> statement-breakpoint

@@ -105,7 +105,7 @@ export const scans = pgTable(
     uniqueIndex('scans_by_code').on(table.code, sql`nullif(${table.result} = 'genuine', false)`),
     index('scans_by_day').on(table.receivedOn, table.id),
     index('scans_by_region').on(table.regionId, table.receivedOn, table.id),
-    index('scans_by_result').on(table.result, table.receivedOn, table.id),
+    index('scans_by_result').on(table.result, table.receivedOn, table.id, table.recalled),
     index('scans_by_batch').on(table.batchId, table.receivedOn, table.id, table.result),
     // The counterfeit watch reads these two alone, and a genuine scan writes to neither.
     index('scans_of_copies')

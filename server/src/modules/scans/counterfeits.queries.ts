@@ -4,7 +4,7 @@ import {equals, isAnyOf, within} from '../../database/filters.ts';
 import {paged} from '../../database/paging.ts';
 import {prepared, type Slots} from '../../database/prepared.ts';
 import {claims, products, qrBatches, qrCodes, regions, scans} from '../../database/schema/index.ts';
-import {isComplaintOfScan} from './scans.queries.ts';
+import {isComplaint} from './scans.queries.ts';
 
 const isWatched = (filters: Slots<WatchFilters>) =>
   and(equals(scans.regionId, filters.regionId), within(scans.receivedOn, filters));
@@ -83,8 +83,8 @@ export const listReportedBatches = paged({
     const seen = db
       .select({batchId: scans.batchId, complaints: count().as(RANK), lastSeenOn})
       .from(claims)
-      .innerJoin(scans, isComplaintOfScan)
-      .where(isWatched(filters))
+      .innerJoin(scans, eq(scans.id, claims.scanId))
+      .where(and(isComplaint, isWatched(filters)))
       .groupBy(scans.batchId)
       .as('seen');
     return db

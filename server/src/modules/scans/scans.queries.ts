@@ -1,6 +1,6 @@
-import type {ById, ScanFilters} from '@brakeline/contract';
+import type {ById, Scan, ScanFilters} from '@brakeline/contract';
 import {and, count, eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
-import {equals, matches, within} from '../../database/filters.ts';
+import {equals, isAnyOf, matches, within} from '../../database/filters.ts';
 import {paged} from '../../database/paging.ts';
 import {prepared, type Slots} from '../../database/prepared.ts';
 import {claims, products, qrBatches, regions, scans, users} from '../../database/schema/index.ts';
@@ -24,7 +24,10 @@ export const findScan = prepared((db, {id}: Slots<ById>) =>
     .where(eq(scans.id, id)),
 );
 
-export const isComplaintOfScan = sql`${claims.scanId} = ${scans.id} and ${claims.kind} = 'product_issue'`;
+export const isComplaint = sql`${claims.kind} = 'product_issue' and ${claims.scanId} is not null`;
+const reportedScans = sql`array(select ${claims.scanId} from ${claims} where ${isComplaint})`;
+
+type ScanSearch = Omit<ScanFilters, 'result'> & Partial<Pick<Scan, 'code' | 'result' | 'recalled'>>;
 
 export const listScans = paged({
   select: db =>
@@ -42,7 +45,7 @@ export const listScans = paged({
       .innerJoin(regions, eq(regions.id, scans.regionId))
       .leftJoin(products, eq(products.id, scans.productId))
       .$dynamic(),
-  where: (filters: Slots<ScanFilters & {code?: string}>) => [
+  where: (filters: Slots<ScanSearch>) => [
     matches(products.searchKey, filters.q),
     equals(scans.code, filters.code),
     equals(scans.mechanicId, filters.mechanicId),
@@ -50,7 +53,7 @@ export const listScans = paged({
     equals(scans.batchId, filters.batchId),
     equals(scans.result, filters.result),
     equals(scans.recalled, filters.recalled),
-    filters.reported && sql`exists (select from ${claims} where ${isComplaintOfScan})`,
+    filters.reported && isAnyOf(scans.id, reportedScans),
     within(scans.receivedOn, filters),
   ],
   orderBy: {receivedOn: scans.receivedOn, id: scans.id},

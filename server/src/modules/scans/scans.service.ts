@@ -10,9 +10,16 @@ export class ScansService {
   constructor(private readonly clock: Clock) {}
 
   /** One mechanic's scans are few enough to search by part. Everyone's are searched by code. */
-  list({role, tx}: Actor, {q = '', reported, ...filters}: ScanFilters) {
+  list({role, tx}: Actor, {q = '', result, reported, ...filters}: ScanFilters) {
     const code = readPackCode(q) ?? (role === 'admin' && q);
-    return listScans(tx, {...filters, ...(code ? {code} : {q}), ...(reported && {reported})});
+    return listScans(tx, {
+      ...filters,
+      ...(code ? {code} : {q}),
+      ...(result === 'recalled' || result === 'unrecognised'
+        ? {result: 'invalid', recalled: result === 'recalled'}
+        : {result}),
+      ...(reported && {reported}),
+    });
   }
 
   async today({id: mechanicId, tx}: Actor): Promise<ScansToday> {
