@@ -28,6 +28,7 @@ export const problemMessages = {
   due_before_bill: 'This cannot be before the bill date.',
   price_above_mrp: 'The unit price cannot be above the MRP.',
   part_repeated: 'A part is listed twice.',
+  pack_code_invalid: 'Check what you typed. The code has 16 letters and digits.',
 } as const;
 
 export type ProblemCode = keyof typeof problemMessages;

@@ -27,4 +27,5 @@ export const hindiProblems: Record<ProblemCode, string> = {
   due_before_bill: 'यह बिल की तारीख से पहले नहीं हो सकती।',
   price_above_mrp: 'रेट MRP से ज़्यादा नहीं हो सकता।',
   part_repeated: 'एक पार्ट दो बार लिखा है।',
+  pack_code_invalid: 'जो लिखा है उसे जाँचें। कोड में 16 अक्षर और अंक होते हैं।',
 };
