@@ -19,6 +19,7 @@ CREATE TABLE "audit_entries" (
 	"action" text NOT NULL,
 	"record_type" text NOT NULL,
 	"record_id" uuid NOT NULL,
+	"owner_id" uuid,
 	"changes" jsonb NOT NULL,
 	"personal_fields" text[] NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
@@ -151,6 +152,32 @@ CREATE TABLE "targets" (
 );
 --> statement-breakpoint
 ALTER TABLE "targets" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "daily_totals" (
+	"kind" text NOT NULL,
+	"day" date NOT NULL,
+	"region_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"count" integer NOT NULL,
+	"amount_paise" bigint NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "daily_totals" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "ranking_blocks" (
+	"kind" text NOT NULL,
+	"days" integer NOT NULL,
+	"first_day" date NOT NULL,
+	"region_id" uuid,
+	"ids" uuid[] NOT NULL,
+	"counts" bigint[] NOT NULL,
+	"amounts_paise" bigint[] NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "ranking_blocks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "summary_progress" (
+	"through" date PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "summary_progress" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "follow_ups" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"client_id" uuid NOT NULL,
@@ -477,7 +504,9 @@ ALTER TABLE "users" ADD CONSTRAINT "users_assigned_salesman_id_users_id_fk" FORE
 ALTER TABLE "users" ADD CONSTRAINT "users_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_by_time" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_by_actor" ON "audit_entries" USING btree ("actor_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_by_type" ON "audit_entries" USING btree ("record_type","created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_by_record" ON "audit_entries" USING btree ("record_id");--> statement-breakpoint
+CREATE INDEX "audit_by_owner" ON "audit_entries" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_by_user" ON "sign_in_codes" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "part_number_in_use" ON "products" USING btree (lower("part_number"));--> statement-breakpoint
@@ -496,6 +525,8 @@ CREATE INDEX "commissions_by_status" ON "commissions" USING btree ("status","dat
 CREATE INDEX "commissions_unpaid" ON "commissions" USING btree ("salesman_id","date","id") WHERE "commissions"."status" = 'accrued';--> statement-breakpoint
 CREATE INDEX "commissions_by_order" ON "commissions" USING btree ("order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "commission_once_per_delivery" ON "commissions" USING btree ("order_id") WHERE "commissions"."returned_paise" is null;--> statement-breakpoint
+CREATE INDEX "daily_totals_by_day" ON "daily_totals" USING btree ("day");--> statement-breakpoint
+CREATE INDEX "ranking_blocks_by_day" ON "ranking_blocks" USING btree ("kind","days","first_day","region_id");--> statement-breakpoint
 CREATE INDEX "follow_ups_by_retailer" ON "follow_ups" USING btree ("retailer_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bill_number_in_use" ON "bills" USING btree (lower("bill_no"),"financial_year") WHERE not "bills"."reversed";--> statement-breakpoint
 CREATE INDEX "bills_by_order" ON "bills" USING btree ("order_id");--> statement-breakpoint
@@ -601,6 +632,9 @@ CREATE POLICY "salesman_select" ON "targets" AS PERMISSIVE FOR SELECT TO "brakel
 CREATE POLICY "admin_insert" ON "targets" AS PERMISSIVE FOR INSERT TO "brakeline_admin" WITH CHECK (true);--> statement-breakpoint
 CREATE POLICY "admin_update" ON "targets" AS PERMISSIVE FOR UPDATE TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_delete" ON "targets" AS PERMISSIVE FOR DELETE TO "brakeline_admin" USING (true);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "daily_totals" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "ranking_blocks" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "summary_progress" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "follow_ups" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "salesman_select" ON "follow_ups" AS PERMISSIVE FOR SELECT TO "brakeline_salesman" USING ("follow_ups"."retailer_id" = any(array(select id from users where assigned_salesman_id = (select current_setting('brakeline.user_id')::uuid))));--> statement-breakpoint
 CREATE POLICY "salesman_insert" ON "follow_ups" AS PERMISSIVE FOR INSERT TO "brakeline_salesman" WITH CHECK ("follow_ups"."retailer_id" = any(array(select id from users where assigned_salesman_id = (select current_setting('brakeline.user_id')::uuid))) and "follow_ups"."salesman_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint

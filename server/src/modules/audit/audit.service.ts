@@ -5,8 +5,8 @@ import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
 import {insertAuditEntry} from './audit.queries.ts';
 
-/** The reason for rejecting an account is among them, since it may quote any of the others. */
-const PERSONAL_FIELDS = ['name', 'phone', 'email', 'address', 'photoUrl', 'reason'];
+/** Any other text of an account counts as personal, even a reason, which may quote the rest. */
+const IMPERSONAL_TEXTS = ['role', 'status', 'regionId', 'assignedSalesmanId', 'shopName', 'taxId'];
 const BOOKKEEPING_FIELDS = ['id', 'clientId'];
 
 @Injectable()
@@ -22,7 +22,8 @@ export class AuditService {
     values: object = {},
   ): Promise<void> {
     if (actor.role !== 'admin') return;
-    const isPersonal = (field: string) => recordType === 'user' && PERSONAL_FIELDS.includes(field);
+    const isPersonal = ([field, value]: [string, unknown]) =>
+      recordType === 'user' && typeof value === 'string' && !IMPERSONAL_TEXTS.includes(field);
     const given = Object.entries(values).filter(
       ([field, value]) => value !== undefined && !BOOKKEEPING_FIELDS.includes(field),
     );
@@ -32,8 +33,8 @@ export class AuditService {
       action,
       recordType,
       recordId,
-      changes: Object.fromEntries(given.filter(([field]) => !isPersonal(field))),
-      personalFields: given.map(([field]) => field).filter(isPersonal),
+      changes: Object.fromEntries(given.filter(change => !isPersonal(change))),
+      personalFields: given.filter(isPersonal).map(([field]) => field),
       createdAt: this.clock.now(),
     });
   }

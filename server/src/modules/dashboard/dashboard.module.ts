@@ -1,4 +1,10 @@
 import {Module} from '@nestjs/common';
+import {DashboardController} from './dashboard.controller.ts';
+import {DashboardService} from './dashboard.service.ts';
+import {NeedsService} from './needs.service.ts';
 
-@Module({})
+@Module({
+  controllers: [DashboardController],
+  providers: [DashboardService, NeedsService],
+})
 export class DashboardModule {}
