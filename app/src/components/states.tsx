@@ -73,25 +73,25 @@ export function StaleNotice({error, onRetry}: ErrorStateProps) {
 }
 
 interface QueryViewProps<Data> {
-  query: {data?: Data; error?: unknown; isFetching: boolean; refetch(): unknown};
+  query: {data?: Data; error?: unknown; refreshing: boolean; refresh(): unknown};
   skeletonRows?: number;
   children(data: Data): ReactNode;
 }
 
 /** Shows a query's skeleton, its failure or its data. */
 export function QueryView<Data>({query, skeletonRows, children}: QueryViewProps<Data>) {
-  const {data, error, isFetching, refetch} = query;
-  const failed = !!error && !isFetching;
+  const {data, error, refreshing, refresh} = query;
+  const failed = !!error && !refreshing;
   if (data === undefined) {
     return failed ? (
-      <ErrorState error={error} onRetry={refetch} />
+      <ErrorState error={error} onRetry={refresh} />
     ) : (
       <Skeleton rows={skeletonRows} />
     );
   }
   return (
     <>
-      {failed && <StaleNotice error={error} onRetry={refetch} />}
+      {failed && <StaleNotice error={error} onRetry={refresh} />}
       {children(data)}
     </>
   );
