@@ -48,8 +48,13 @@ const batchStatusChange = byId.extend({status: z.enum(batchStatuses), reason: re
 export type BatchStatusChange = z.output<typeof batchStatusChange>;
 
 /** Labels are numbered from 1, and both ends count. */
-export const labelRange = z.object({first: codeCount, last: codeCount});
-export type LabelRange = z.output<typeof labelRange>;
+export function labelRangeOf({quantity}: Pick<Batch, 'quantity'>) {
+  const label = z.int().min(1).max(quantity);
+  return z.object({first: label, last: label}).superRefine(({first, last}, problems) => {
+    if (last < first) problems.addIssue({code: 'too_small', origin: 'number', minimum: first, path: ['last']});
+  });
+}
+export type LabelRange = z.output<ReturnType<typeof labelRangeOf>>;
 
 const serial = z.codec(z.string(), codeCount, {decode: Number, encode: String}).optional();
 const batchDownload = byId.extend({first: serial, last: serial});
@@ -105,5 +110,4 @@ export const batchRoutes = defineRoutes({
 
 export const batchErrors = defineErrors({
   batch_already_recalled: [409, 'This batch has been recalled, and a recall cannot be changed.'],
-  label_range_invalid: [422, 'Choose labels from 1 to {{quantity}}, the lower number first.'],
 });

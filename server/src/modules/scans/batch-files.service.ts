@@ -1,8 +1,8 @@
 import {Readable} from 'node:stream';
-import type {BatchDownload, LabelRange} from '@brakeline/contract';
+import {type BatchDownload, check, type LabelRange, labelRangeOf} from '@brakeline/contract';
 import {Injectable, StreamableFile} from '@nestjs/common';
 import type {Caller} from '../../platform/actor.ts';
-import {found, Refusal} from '../../platform/refusal.ts';
+import {found, invalidInput} from '../../platform/refusal.ts';
 import {AuditService} from '../audit/audit.service.ts';
 import {findBatch} from './batches.queries.ts';
 import {CodeMakingService} from './code-making.service.ts';
@@ -43,7 +43,8 @@ export class BatchFilesService {
     const batch = found(await caller.transact(({tx}) => findBatch(tx, {id})));
     const {number, quantity, generated} = batch;
     const {first = 1, last = quantity} = wanted;
-    if (first > last || last > quantity) throw new Refusal('label_range_invalid', {quantity});
+    const {problems} = check(labelRangeOf(batch), {first, last});
+    if (problems) throw invalidInput(problems);
     if (generated < last) await this.codeMaking.finish(id);
     await caller.transact(actor =>
       this.audit.record(actor, 'download', 'qr_batch', id, {format, first, last}),

@@ -7,6 +7,7 @@ import {found, Refusal} from '../../platform/refusal.ts';
 import {PointsService} from '../points/points.service.ts';
 import {claimCode, findCode} from './codes.queries.ts';
 import {findScan, insertScan} from './scans.queries.ts';
+import {ScansService} from './scans.service.ts';
 
 type Reading = Pick<Scan, 'code' | 'scannedAt' | 'receivedOn'>;
 type Verdict = {batchId: string | null} & Pick<
@@ -35,6 +36,7 @@ export class ScanningService {
   constructor(
     private readonly clock: Clock,
     private readonly points: PointsService,
+private readonly scans: ScansService,
   ) {}
 
   async record(actor: Actor, scan: NewScan): Promise<Scan> {
@@ -67,7 +69,7 @@ export class ScanningService {
     const {numberInDay} = found(inserted);
     // The refusal rolls everything back, which leaves the code unclaimed.
     if (numberInDay > limits.scansPerDay)
-      throw new Refusal('scan_limit_reached', {limit: limits.scansPerDay});
+      throw new Refusal('scan_limit_reached', {limit: limits.scansPerDay, dayEndsAt: this.scans.dayEndsAt()});
     return {...scan, product, numberInDay};
   }
 

@@ -22,9 +22,14 @@ export class ScansService {
     });
   }
 
+  /** When the daily limit starts afresh. */
+  dayEndsAt(): string {
+    return this.clock.local().plus({days: 1}).startOf('day').toJSDate().toISOString();
+  }
+
   async today({id: mechanicId, tx}: Actor): Promise<ScansToday> {
     const day = this.clock.today();
-    const endsAt = this.clock.local().plus({days: 1}).startOf('day').toJSDate().toISOString();
+    const endsAt = this.dayEndsAt();
     return {day, endsAt, ...found(await countScansOfDay(tx, {mechanicId, receivedOn: day}))};
   }
 }
