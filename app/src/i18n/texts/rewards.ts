@@ -1,3 +1,75 @@
 import type {Area} from '../area';
 
-export const rewards = {texts: {}, errors: {}} satisfies Area;
+export const rewards = {
+  texts: {
+    title: ['Rewards', 'इनाम'],
+    sections: ['Rewards, claims or history', 'इनाम, क्लेम या हिस्ट्री'],
+    none: ['No rewards on offer yet', 'अभी कोई इनाम नहीं है'],
+    noneHint: ['Keep earning. Your points do not expire.', 'पॉइंट कमाते रहें। ये कभी खत्म नहीं होते।'],
+    inStock: ['{{count, grouped}} in stock', 'स्टॉक में {{count, grouped}}'],
+    outOfStock: ['Out of stock', 'स्टॉक में नहीं'],
+    short_one: ['{{count, grouped}} more point', '{{count, grouped}} पॉइंट और'],
+    short_other: ['{{count, grouped}} more points', '{{count, grouped}} पॉइंट और'],
+    redeem: {
+      action: ['Redeem', 'रिडीम करें'],
+      named: ['Redeem {{title}}', '{{title}} रिडीम करें'],
+      question: ['Redeem this reward?', 'यह इनाम रिडीम करें?'],
+      now: ['Your balance', 'आपका बैलेंस'],
+      after: ['Left after this', 'इसके बाद बचेंगे'],
+      terms: [
+        'The company approves each redemption. If it is rejected, your points come back.',
+        'हर इनाम कंपनी मंज़ूर करती है। नामंज़ूर होने पर आपके पॉइंट वापस मिल जाते हैं।',
+      ],
+    },
+    incentives: {
+      title: ['Incentives', 'इनाम'],
+      add: ['Add incentive', 'इनाम जोड़ें'],
+      edit: ['Edit incentive', 'इनाम बदलें'],
+      search: ['Search incentives', 'इनाम खोजें'],
+      none: ['No incentives yet', 'अभी कोई इनाम नहीं'],
+      noneHint: [
+        'Add something that retailers and mechanics can spend their points on.',
+        'कुछ ऐसा जोड़ें जिस पर रिटेलर और मैकेनिक अपने पॉइंट खर्च कर सकें।',
+      ],
+      name: ['Title', 'नाम'],
+      cost: ['Cost in points', 'कीमत (पॉइंट)'],
+      stock: ['Stock', 'स्टॉक'],
+      stockHint: ['Leave out units that are already redeemed.', 'जो रिडीम हो चुके हैं उन्हें न गिनें।'],
+      picture: ['Picture', 'फ़ोटो'],
+    },
+    rules: {
+      title: ['Reward rules', 'पॉइंट के नियम'],
+      add: ['Add rule', 'नियम जोड़ें'],
+      edit: ['Edit rule', 'नियम बदलें'],
+      search: ['Part number or name', 'पार्ट नंबर या नाम'],
+      none: ['No rules yet', 'अभी कोई नियम नहीं'],
+      noneHint: [
+        'Nobody earns points without one. Start with a rule for all parts.',
+        'नियम के बिना पॉइंट नहीं मिलते। सभी पार्ट के लिए एक नियम से शुरू करें।',
+      ],
+      precedence: [
+        "A part's own rule beats the one for all parts. Among several, the latest start wins.",
+        'पार्ट का अपना नियम सभी पार्ट वाले नियम से ऊपर है। कई हों तो सबसे बाद में शुरू हुआ लागू होता है।',
+      ],
+      who: ['Who earns', 'किसे मिलेंगे'],
+      roles: {mechanic: ['Mechanics', 'मैकेनिक'], retailer: ['Retailers', 'रिटेलर']},
+      part: ['Part', 'पार्ट'],
+      allParts: ['All parts', 'सभी पार्ट'],
+      perScan: ['Points per scan', 'हर स्कैन पर पॉइंट'],
+      perValue: ['Points per ₹100', 'हर ₹100 पर पॉइंट'],
+      perValueHint: ['On the delivered value, before tax.', 'डिलीवर हुए माल की कीमत पर, टैक्स से पहले।'],
+      earns: {
+        mechanic: ['{{points}} per scan', 'हर स्कैन पर {{points}}'],
+        retailer: ['{{points}} per ₹100', 'हर ₹100 पर {{points}}'],
+      },
+      firstDay: ['First day', 'पहला दिन'],
+      lastDay: ['Last day', 'आखिरी दिन'],
+      from: ['From {{from}}', '{{from}} से'],
+      between: ['{{from}} to {{to}}', '{{from}} से {{to}} तक'],
+      upcoming: ['Upcoming', 'आने वाला'],
+      ended: ['Ended', 'खत्म'],
+      editHint: ['Points already earned do not change.', 'जो पॉइंट मिल चुके हैं वे नहीं बदलेंगे।'],
+    },
+  },
+  errors: {},
+} satisfies Area;

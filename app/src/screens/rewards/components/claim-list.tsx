@@ -1,0 +1,31 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {PagedList} from '../../../components';
+import {ClaimRow} from '../../../components/claims/claim-row';
+import {usePaged} from '../../../hooks/use-paged';
+import {claimsApi} from '../../../services/rewards.api';
+import {alsoRefreshing, type UnderBalance} from './under-balance';
+
+export function ClaimList({header, onRefresh}: UnderBalance) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const claims = usePaged(claimsApi.list, {});
+  return (
+    <PagedList
+      list={alsoRefreshing(claims, onRefresh)}
+      header={header}
+      keyOf={claim => claim.id}
+      empty={{
+        icon: 'clipboard-text-outline',
+        title: t('claims.none'),
+        message: t('claims.noneHint'),
+      }}
+      renderItem={claim => (
+        <ClaimRow
+          claim={claim}
+          onPress={() => navigation.navigate('ClaimDetail', {id: claim.id})}
+        />
+      )}
+    />
+  );
+}

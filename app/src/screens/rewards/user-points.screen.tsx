@@ -1,0 +1,39 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SectionTitle, Text} from '../../components';
+import {useRead} from '../../hooks/use-read';
+import {pointsApi} from '../../services/rewards.api';
+import type {ScreenProps} from '../../utils/screen-props';
+import {AdjustSheet} from './components/adjust-sheet';
+import {BalanceCard} from './components/balance-card';
+import {PointsHistory} from './components/points-history';
+
+export function UserPointsScreen({route}: ScreenProps<'UserPoints'>) {
+  const {t} = useTranslation();
+  const {userId} = route.params;
+  const {data: account, refresh} = useRead(pointsApi.account, {userId});
+  const [adjusting, setAdjusting] = useState(false);
+
+  const header = (
+    <>
+      <Text variant="title">{account?.userName}</Text>
+      <BalanceCard
+        account={account}
+        action={{
+          label: t('points.adjust.action'),
+          icon: 'plus-minus-variant',
+          onPress: () => setAdjusting(true),
+        }}
+      />
+      <SectionTitle title={t('points.history')} />
+    </>
+  );
+  return (
+    <>
+      <PointsHistory userId={userId} header={header} onRefresh={refresh} />
+      {adjusting && (
+        <AdjustSheet userId={userId} name={account?.userName} onClose={() => setAdjusting(false)} />
+      )}
+    </>
+  );
+}
