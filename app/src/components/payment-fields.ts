@@ -1,0 +1,29 @@
+import {paymentModes, type paymentRoutes} from '@brakeline/contract';
+import {i18n} from '../i18n';
+import {today} from '../utils/dates';
+import type {FieldsOf, ValuesOf} from './form/field';
+
+type Schema = typeof paymentRoutes.record.input;
+
+/** What every payment form asks. */
+export const paymentFields = ({mode}: ValuesOf<Schema>): FieldsOf<Schema> => [
+  {name: 'amount', kind: 'amount', label: i18n.t('outbox.payment.amount')},
+  {
+    name: 'mode',
+    kind: 'choice',
+    label: i18n.t('outbox.payment.mode'),
+    options: paymentModes.map(value => ({value, label: i18n.t(`outbox.payment.modes.${value}`)})),
+  },
+  mode &&
+    mode !== 'cash' && {
+      name: 'reference',
+      kind: 'text',
+      label: i18n.t(`outbox.payment.references.${mode}`),
+      input: {autoCapitalize: 'characters', autoCorrect: false},
+    },
+  mode === 'cheque'
+    ? {name: 'paidOn', kind: 'date', label: i18n.t('outbox.payment.chequeDate')}
+    : {name: 'paidOn', kind: 'date', label: i18n.t('outbox.payment.paidOn'), max: today()},
+];
+
+export const paymentErrorFields = {paid_in_future: 'paidOn'} as const;

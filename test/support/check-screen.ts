@@ -1,0 +1,54 @@
+import {mkdir} from 'node:fs/promises';
+import path from 'node:path';
+import {expect} from '@playwright/test';
+import axe from 'axe-core';
+import sharp from 'sharp';
+
+const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const GAP = 12;
+
+async function accessFaults(page) {
+  await page.evaluate(axe.source);
+  const {violations} = await page.evaluate(
+    runOnly => window.axe.run({runOnly, preload: false, resultTypes: ['violations']}),
+    WCAG_AA,
+  );
+  return violations.flatMap(({id, nodes}) =>
+    nodes.map(({html, failureSummary}) => `${id}: ${html}\n${failureSummary}`),
+  );
+}
+
+async function showIn(page, language, colorScheme) {
+  await page.emulateMedia({colorScheme});
+  await page.evaluate(async code => {
+    await window.i18n?.changeLanguage(code);
+    await document.fonts.ready;
+  }, language);
+  // Lists measure their rows again, and nothing says when they have finished.
+  await page.waitForTimeout(250);
+}
+
+async function savePictures(page, file) {
+  const before = await page.locator('html').getAttribute('lang');
+  const pictures = [];
+  for (const language of ['en', 'hi']) {
+    for (const theme of ['light', 'dark']) {
+      await showIn(page, language, theme);
+      pictures.push(await page.screenshot());
+    }
+  }
+  await showIn(page, before, null);
+  const across = page.viewportSize().width > 600 ? 2 : 4;
+  await mkdir(path.dirname(file), {recursive: true});
+  await sharp(pictures, {join: {across, shim: GAP, background: 'gray'}}).toFile(file);
+}
+
+/**
+ * Checks what is showing against WCAG AA. If SCREENSHOTS names a folder, it also saves `name`.png
+ * there: both themes and both languages, side by side.
+ */
+export async function checkScreen(page, name) {
+  const folder = process.env.SCREENSHOTS;
+  if (folder) await savePictures(page, path.join(folder, `${name}.png`));
+  expect.soft(await accessFaults(page), `access faults in ${name}`).toEqual([]);
+}
