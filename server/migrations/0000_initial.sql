@@ -152,32 +152,6 @@ CREATE TABLE "targets" (
 );
 --> statement-breakpoint
 ALTER TABLE "targets" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
-CREATE TABLE "daily_totals" (
-	"kind" text NOT NULL,
-	"day" date NOT NULL,
-	"region_id" uuid NOT NULL,
-	"status" text NOT NULL,
-	"count" integer NOT NULL,
-	"amount_paise" bigint NOT NULL
-);
---> statement-breakpoint
-ALTER TABLE "daily_totals" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
-CREATE TABLE "ranking_blocks" (
-	"kind" text NOT NULL,
-	"days" integer NOT NULL,
-	"first_day" date NOT NULL,
-	"region_id" uuid,
-	"ids" uuid[] NOT NULL,
-	"counts" bigint[] NOT NULL,
-	"amounts_paise" bigint[] NOT NULL
-);
---> statement-breakpoint
-ALTER TABLE "ranking_blocks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
-CREATE TABLE "summary_progress" (
-	"through" date PRIMARY KEY NOT NULL
-);
---> statement-breakpoint
-ALTER TABLE "summary_progress" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "follow_ups" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"client_id" uuid NOT NULL,
@@ -408,6 +382,32 @@ CREATE TABLE "scans" (
 );
 --> statement-breakpoint
 ALTER TABLE "scans" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "daily_totals" (
+	"kind" text NOT NULL,
+	"day" date NOT NULL,
+	"region_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"count" integer NOT NULL,
+	"amount_paise" bigint NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "daily_totals" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "ranking_blocks" (
+	"kind" text NOT NULL,
+	"days" integer NOT NULL,
+	"first_day" date NOT NULL,
+	"region_id" uuid,
+	"ids" uuid[] NOT NULL,
+	"counts" bigint[] NOT NULL,
+	"amounts_paise" bigint[] NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "ranking_blocks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "summary_progress" (
+	"through" date PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "summary_progress" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "deletion_requests" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -525,8 +525,6 @@ CREATE INDEX "commissions_by_status" ON "commissions" USING btree ("status","dat
 CREATE INDEX "commissions_unpaid" ON "commissions" USING btree ("salesman_id","date","id") WHERE "commissions"."status" = 'accrued';--> statement-breakpoint
 CREATE INDEX "commissions_by_order" ON "commissions" USING btree ("order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "commission_once_per_delivery" ON "commissions" USING btree ("order_id") WHERE "commissions"."returned_paise" is null;--> statement-breakpoint
-CREATE INDEX "daily_totals_by_day" ON "daily_totals" USING btree ("day");--> statement-breakpoint
-CREATE INDEX "ranking_blocks_by_day" ON "ranking_blocks" USING btree ("kind","days","first_day","region_id");--> statement-breakpoint
 CREATE INDEX "follow_ups_by_retailer" ON "follow_ups" USING btree ("retailer_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bill_number_in_use" ON "bills" USING btree (lower("bill_no"),"financial_year") WHERE not "bills"."reversed";--> statement-breakpoint
 CREATE INDEX "bills_by_order" ON "bills" USING btree ("order_id");--> statement-breakpoint
@@ -563,6 +561,8 @@ CREATE INDEX "scans_by_result" ON "scans" USING btree ("result","received_on","i
 CREATE INDEX "scans_by_batch" ON "scans" USING btree ("batch_id","received_on","id","result");--> statement-breakpoint
 CREATE INDEX "scans_of_copies" ON "scans" USING btree ("code","mechanic_id","received_on","region_id") WHERE not "scans"."first_scanned_by_you";--> statement-breakpoint
 CREATE INDEX "scans_unrecognised" ON "scans" USING btree ("region_id","mechanic_id","received_on") WHERE "scans"."result" = 'invalid' and not "scans"."recalled";--> statement-breakpoint
+CREATE INDEX "daily_totals_by_day" ON "daily_totals" USING btree ("day");--> statement-breakpoint
+CREATE INDEX "ranking_blocks_by_day" ON "ranking_blocks" USING btree ("kind","days","first_day","region_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "deletion_requests_by_user" ON "deletion_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "phone_in_use" ON "users" USING btree ("phone");--> statement-breakpoint
 CREATE UNIQUE INDEX "email_in_use" ON "users" USING btree ("email");--> statement-breakpoint
@@ -632,9 +632,6 @@ CREATE POLICY "salesman_select" ON "targets" AS PERMISSIVE FOR SELECT TO "brakel
 CREATE POLICY "admin_insert" ON "targets" AS PERMISSIVE FOR INSERT TO "brakeline_admin" WITH CHECK (true);--> statement-breakpoint
 CREATE POLICY "admin_update" ON "targets" AS PERMISSIVE FOR UPDATE TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_delete" ON "targets" AS PERMISSIVE FOR DELETE TO "brakeline_admin" USING (true);--> statement-breakpoint
-CREATE POLICY "admin_select" ON "daily_totals" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
-CREATE POLICY "admin_select" ON "ranking_blocks" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
-CREATE POLICY "admin_select" ON "summary_progress" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "follow_ups" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "salesman_select" ON "follow_ups" AS PERMISSIVE FOR SELECT TO "brakeline_salesman" USING ("follow_ups"."retailer_id" = any(array(select id from users where assigned_salesman_id = (select current_setting('brakeline.user_id')::uuid))));--> statement-breakpoint
 CREATE POLICY "salesman_insert" ON "follow_ups" AS PERMISSIVE FOR INSERT TO "brakeline_salesman" WITH CHECK ("follow_ups"."retailer_id" = any(array(select id from users where assigned_salesman_id = (select current_setting('brakeline.user_id')::uuid))) and "follow_ups"."salesman_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
@@ -738,6 +735,9 @@ CREATE POLICY "admin_select" ON "scans" AS PERMISSIVE FOR SELECT TO "brakeline_a
 CREATE POLICY "mechanic_select" ON "scans" AS PERMISSIVE FOR SELECT TO "brakeline_mechanic" USING ("scans"."mechanic_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
 CREATE POLICY "system_select" ON "scans" AS PERMISSIVE FOR SELECT TO "brakeline_system" USING (true);--> statement-breakpoint
 CREATE POLICY "system_insert" ON "scans" AS PERMISSIVE FOR INSERT TO "brakeline_system" WITH CHECK (true);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "daily_totals" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "ranking_blocks" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "summary_progress" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "deletion_requests" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "salesman_select" ON "deletion_requests" AS PERMISSIVE FOR SELECT TO "brakeline_salesman" USING ("deletion_requests"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
 CREATE POLICY "retailer_select" ON "deletion_requests" AS PERMISSIVE FOR SELECT TO "brakeline_retailer" USING ("deletion_requests"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint

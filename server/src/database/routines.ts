@@ -1,5 +1,6 @@
 import {everyRole} from './grants.ts';
 import {roleName} from './roles.ts';
+import {summaryTriggers} from './summary-triggers.ts';
 
 const appendOnly = (table: string) => `
   create or replace trigger append_only before update or delete or truncate on ${table}
@@ -31,4 +32,5 @@ export const routines = `
   end $$;
   ${appendOnly('ledger_entries')}
   ${appendOnly('audit_entries')}
+  ${summaryTriggers}
 `;

@@ -17,8 +17,6 @@ import {paise} from '../columns.ts';
 import {orderRef} from './orders.ts';
 import {regionRef, userRef} from './users.ts';
 
-export * from './summaries.ts';
-
 const admin = {admin: anyRow};
 
 export const commissionRates = pgTable(

@@ -13,4 +13,5 @@ export * from './orders.ts';
 export * from './points.ts';
 export * from './regions.ts';
 export * from './scans.ts';
+export * from './summaries.ts';
 export * from './users.ts';
