@@ -83,7 +83,6 @@ export type NewClaim = z.output<typeof newClaim>;
 
 const claimFilters = searching.extend({
   userId: id.optional(),
-  kind: z.enum(claimKinds).optional(),
   status: z.enum(claimStatuses).optional(),
 });
 export type ClaimFilters = z.output<typeof claimFilters>;

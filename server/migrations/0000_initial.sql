@@ -707,9 +707,11 @@ CREATE POLICY "retailer_update" ON "orders" AS PERMISSIVE FOR UPDATE TO "brakeli
 CREATE POLICY "admin_select" ON "points_entries" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "retailer_select" ON "points_entries" AS PERMISSIVE FOR SELECT TO "brakeline_retailer" USING ("points_entries"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
 CREATE POLICY "mechanic_select" ON "points_entries" AS PERMISSIVE FOR SELECT TO "brakeline_mechanic" USING ("points_entries"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
+CREATE POLICY "system_select" ON "points_entries" AS PERMISSIVE FOR SELECT TO "brakeline_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "points_entries" AS PERMISSIVE FOR INSERT TO "brakeline_admin" WITH CHECK (true);--> statement-breakpoint
 CREATE POLICY "system_insert" ON "points_entries" AS PERMISSIVE FOR INSERT TO "brakeline_system" WITH CHECK (true);--> statement-breakpoint
 CREATE POLICY "admin_update" ON "points_entries" AS PERMISSIVE FOR UPDATE TO "brakeline_admin" USING ("points_entries"."status" = 'pending') WITH CHECK (true);--> statement-breakpoint
+CREATE POLICY "system_update" ON "points_entries" AS PERMISSIVE FOR UPDATE TO "brakeline_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "reward_rules" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "system_select" ON "reward_rules" AS PERMISSIVE FOR SELECT TO "brakeline_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "reward_rules" AS PERMISSIVE FOR INSERT TO "brakeline_admin" WITH CHECK (true);--> statement-breakpoint

@@ -64,10 +64,17 @@ export const pointsEntries = pgTable(
     // With the last two columns, a balance is added up from the index alone.
     index('points_by_user').on(table.userId, table.createdAt, table.id, table.status, table.delta),
     ...allow({
-      select: {admin: anyRow, retailer: isMe(table.userId), mechanic: isMe(table.userId)},
+      select: {
+        admin: anyRow,
+        retailer: isMe(table.userId),
+        mechanic: isMe(table.userId),
+        system: anyRow,
+      },
       insert: {admin: anyRow, system: anyRow},
       update: {
         admin: {rows: sql`${table.status} = 'pending'`, becoming: anyRow, columns: [table.status]},
+        // Erasing an account strikes its owner's details out of notes.
+        system: {rows: anyRow, columns: [table.note]},
       },
     }),
   ],

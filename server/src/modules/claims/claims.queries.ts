@@ -24,10 +24,9 @@ const selectClaims = (db: Db) =>
 
 const claimList = {
   select: selectClaims,
-  where: ({q, userId, kind, status}: Slots<ClaimFilters>) => [
+  where: ({q, userId, status}: Slots<ClaimFilters>) => [
     matches(users.searchKey, q),
     equals(claims.userId, userId),
-    equals(claims.kind, kind),
     equals(claims.status, status),
   ],
   orderBy: {createdAt: claims.createdAt, id: claims.id},
