@@ -4,6 +4,10 @@ import {isFailure, type Failure} from '../utils/failure';
 
 const offline: Failure = {code: 'offline', message: 'There is no connection.'};
 const timeout: Failure = {code: 'timeout', message: 'The server took too long to answer.'};
+export const fileMissing: Failure = {
+  code: 'file_missing',
+  message: 'That file is no longer on this device.',
+};
 export const notSaved: Failure = {code: 'not_saved', message: 'This device could not save that.'};
 
 /** One of the API's own refusals, for when the app finds the fault first. */
@@ -21,5 +25,7 @@ export function toFailure(error: unknown): Failure {
 }
 
 /** Whether the same call may well succeed later. */
-export const isPassing = ({status}: Failure) =>
-  status === undefined || status === 408 || status === 429 || status >= 500;
+export const isPassing = ({status, code}: Failure) =>
+  status === undefined
+    ? code !== fileMissing.code
+    : status === 408 || status === 429 || status >= 500;

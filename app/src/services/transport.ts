@@ -2,7 +2,7 @@ import {toRequest, type AnswerOf, type InputOf, type Route} from '@brakeline/con
 import axios, {type AxiosRequestConfig} from 'axios';
 import * as z from 'zod';
 import type {Device, LocalFile, Photos} from '../device/device';
-import {isPassing, refusal, toFailure} from './failures';
+import {fileMissing, isPassing, refusal, toFailure} from './failures';
 
 const CALL_TIMEOUT_MS = 20_000;
 const UPLOAD_TIMEOUT_MS = 180_000;
@@ -43,7 +43,7 @@ export function createTransport(device: DataDevice, onReach: (replied: boolean) 
     try {
       return {...toRequest(route, input), ...(upload && (await multipart(upload)))};
     } catch (error) {
-      throw refusal(error instanceof z.ZodError ? 'invalid_input' : 'upload_not_yours');
+      throw error instanceof z.ZodError ? refusal('invalid_input') : fileMissing;
     }
   }
 

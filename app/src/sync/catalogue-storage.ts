@@ -26,16 +26,17 @@ export function catalogueStorage(storage: KeyValueStorage, userId: string, regio
   return {
     /** Hands the parts over a chunk at a time, so that the first show before the rest are read. */
     async read(onChunk: (parts: CatalogueItem[]) => void): Promise<Edition | null> {
-      const manifest = await readManifest();
-      for (const key of manifest ? chunkKeys(manifest) : []) {
-        const chunk = await storage.getItem(key);
-        if (chunk === null) {
-          await storage.removeItem(manifestKey);
-          return null;
+      try {
+        const manifest = await readManifest();
+        for (const key of manifest ? chunkKeys(manifest) : []) {
+          onChunk(JSON.parse((await storage.getItem(key)) ?? ''));
         }
-        onChunk(JSON.parse(chunk));
+        return manifest;
+      } catch (error) {
+        // Without its manifest, a damaged copy is replaced by the next download.
+        await storage.removeItem(manifestKey);
+        throw error;
       }
-      return manifest;
     },
 
     /** The manifest moves last, so the old copy stands until the new one is whole. */

@@ -45,6 +45,8 @@ export function createOutboxItems(device: DataDevice, store: AppStore) {
     /** Takes in what another tab changed, and what an earlier read failed to give. */
     async reload() {
       store.dispatch(itemsChanged(await store.outboxStorage.readChanges<OutboxItem>()));
+      // The engine removes only items that redux-persist has once handed to it.
+      void store.persistor.flush();
     },
     isFullyRead: store.outboxStorage.isFullyRead,
   };

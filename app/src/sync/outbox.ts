@@ -1,5 +1,6 @@
 import moment from 'moment';
 import {v4 as uuid} from 'uuid';
+import type {LocalFile} from '../device/device';
 import {repriced} from '../features/cart-lines';
 import type {
   OutboxAnswer,
@@ -57,11 +58,29 @@ export function createOutbox(device: DataDevice, client: Client, store: AppStore
     return {status: 'sent', answer: outcome.answer as OutboxAnswer<Kind>};
   }
 
+  const keep = async (photo?: LocalFile) =>
+    photo && device.photos.keep(photo).catch(() => Promise.reject(notSaved));
+
   /** Keeps the `clientId`, so that a write which did reach the server is never made twice. */
-  async function resend<Item extends OutboxItem>(item: Item, input: Item['input'] = item.input) {
+  async function resend<Item extends OutboxItem>(
+    item: Item,
+    input: Item['input'] = item.input,
+    {photo}: Pick<OutboxExtras, 'photo'> = item,
+  ) {
     const {failure, notBefore, ...rest} = item;
-    const again = {...rest, input, state: 'waiting', serverErrors: 0} as OutboxItem;
-    if (!(await items.admit(again))) throw notSaved;
+    const newPhoto = photo?.uri !== item.photo?.uri;
+    // The server clears away an upload that stays unattached.
+    const uploadAfresh = newPhoto || failure?.code === 'upload_not_yours';
+    const again = {
+      ...rest,
+      input: uploadAfresh ? {...input, receiptUrl: undefined} : input,
+      photo: newPhoto ? await keep(photo) : photo,
+      state: 'waiting',
+      serverErrors: 0,
+    } as OutboxItem;
+    const saved = await items.admit(again);
+    if (newPhoto) void items.discardPhoto(saved ? item : again);
+    if (!saved) throw notSaved;
     return sendAndWatch<Item['kind']>(item.clientId, {isNew: false});
   }
 
@@ -74,7 +93,7 @@ export function createOutbox(device: DataDevice, client: Client, store: AppStore
     ) {
       const {user} = store.getState().session;
       if (!user) throw refusal('signed_out');
-      const kept = photo && (await device.photos.keep(photo).catch(() => Promise.reject(notSaved)));
+      const kept = await keep(photo);
       const item = {
         clientId: uuid(),
         userId: user.id,
@@ -119,7 +138,7 @@ export function createOutbox(device: DataDevice, client: Client, store: AppStore
       if (item && item.state !== 'waiting') await items.remove(item);
     },
 
-    sendNow: sender.reloadAndSend,
+    sendNow: sender.send,
     stop: sender.stop,
   };
 }

@@ -3,7 +3,7 @@ import {wentStale} from '../features/connection.slice';
 import {outboxRoutes, type OutboxItem} from '../features/outbox.slice';
 import type {AppStore} from '../features/store';
 import type {Client} from '../services/client';
-import {isPassing, notSaved, toFailure} from '../services/failures';
+import {fileMissing, isPassing, notSaved, toFailure} from '../services/failures';
 import type {Failure} from '../utils/failure';
 import type {OutboxItems} from './outbox-items';
 
@@ -24,7 +24,9 @@ function afterFailure(item: OutboxItem, failure: Failure): OutboxItem {
   const serverErrors = item.serverErrors + (failure.status === 500 ? 1 : 0);
   const paused = failure.status === 401 || failure.code === 'account_inactive';
   const keepsWaiting = (paused || isPassing(failure)) && serverErrors < MOST_SERVER_ERRORS;
-  return keepsWaiting ? {...item, serverErrors} : {...item, state: 'refused', failure};
+  if (keepsWaiting) return {...item, serverErrors};
+  const photo = failure.code === fileMissing.code ? undefined : item.photo;
+  return {...item, state: 'refused', failure, photo};
 }
 
 /** Sends the signed-in user's waiting items in order, one at a time. */
@@ -102,7 +104,7 @@ export function createSender(
   function tryAgainLater() {
     if (stopped || (waiting().length === 0 && items.isFullyRead())) return;
     // The spread keeps a market's phones from all coming back at the same moment.
-    timer = setTimeout(reloadAndSend, backoff * (1 - Math.random() / 4));
+    timer = setTimeout(send, backoff * (1 - Math.random() / 4));
     backoff = Math.min(backoff * 2, LONGEST_BACKOFF_MS);
   }
 
@@ -110,6 +112,7 @@ export function createSender(
     clearTimeout(timer);
     do {
       askedAgain = false;
+      await items.reload();
       await sendUntilStalled();
     } while (askedAgain);
     running = undefined;
@@ -123,15 +126,10 @@ export function createSender(
     return (running ??= run());
   }
 
-  async function reloadAndSend() {
-    await items.reload();
-    await send();
-  }
-
   function stop() {
     stopped = true;
     clearTimeout(timer);
   }
 
-  return {send, reloadAndSend, stop};
+  return {send, stop};
 }
