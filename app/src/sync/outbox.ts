@@ -1,5 +1,5 @@
-import moment from 'moment';
 import {v4 as uuid} from 'uuid';
+import * as z from 'zod';
 import type {LocalFile} from '../device/device';
 import {repriced} from '../features/cart-lines';
 import type {
@@ -24,6 +24,8 @@ export type Submitted<Kind extends OutboxKind> =
   {status: 'sent'; answer: OutboxAnswer<Kind>} | {status: 'queued'; clientId: string};
 
 const isOverLimit = (item: OutboxItem) => item.failure?.code === 'scan_limit_reached';
+const endOfRefusingDay = (scan: OutboxItem) =>
+  z.object({dayEndsAt: z.string()}).safeParse(scan.failure?.details).data?.dayEndsAt;
 
 export type Outbox = ReturnType<typeof createOutbox>;
 
@@ -119,13 +121,18 @@ export function createOutbox(device: DataDevice, client: Client, store: AppStore
     confirmPrices: (order: OutboxItem<'order'>) =>
       resend(order, {...order.input, lines: repriced(order.input.lines, order.failure)}),
 
-    /** Holds every scan that the daily limit refused until the day has ended. */
-    async sendTomorrow(dayEndsAt = moment().add(1, 'day').startOf('day').toISOString()) {
+    /** Holds every scan that the daily limit refused until that day has ended. */
+    async sendTomorrow() {
       const held = items
         .all()
         .filter(isOverLimit)
         .map(scan =>
-          items.admit({...scan, state: 'waiting', failure: undefined, notBefore: dayEndsAt}),
+          items.admit({
+            ...scan,
+            state: 'waiting',
+            failure: undefined,
+            notBefore: endOfRefusingDay(scan),
+          }),
         );
       const saved = await Promise.all(held);
       void sender.send();

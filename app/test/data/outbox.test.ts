@@ -140,11 +140,12 @@ describe('refusals', () => {
   });
 
   it('keeps scans over the daily limit, and sends them when the day has ended', async () => {
+    const dayEndsAt = new Date(Date.now() + 60 * MINUTE).toISOString();
     for (const code of ['A', 'B']) {
-      api.next('POST /scans', refuse('scan_limit_reached'));
+      api.next('POST /scans', refuse('scan_limit_reached', {dayEndsAt}));
       await expect(phone.scan(code)).rejects.toMatchObject({code: 'scan_limit_reached'});
     }
-    await phone.data.outbox.sendTomorrow(new Date(Date.now() + 60 * MINUTE).toISOString());
+    await phone.data.outbox.sendTomorrow();
     await phone.start();
     await pass(59 * MINUTE);
     expect(postedCodes()).toEqual([]);
