@@ -31,6 +31,8 @@ export default defineConfig(({mode}): UserConfig => {
     },
     optimizeDeps: {
       include: ['nativewind/jsx-dev-runtime'],
+      // The contract's `source` condition also picks React Navigation's TypeScript.
+      extensions: ['.tsx'],
       rolldownOptions: {...libraryHabits, resolve: {extensions}, transform: {define, jsx}},
     },
     build: {
@@ -38,7 +40,11 @@ export default defineConfig(({mode}): UserConfig => {
       emptyOutDir: true,
       // One script holds every screen, so that each still opens once the signal has gone.
       chunkSizeWarningLimit: 3000,
-      rolldownOptions: libraryHabits,
+      rolldownOptions: {
+        ...libraryHabits,
+        // These only ever name libraries. Expo's eval loads Metro's split bundles, and never runs.
+        checks: {eval: false, moduleLevelDirective: false, shimmedExport: false},
+      },
     },
   };
 });

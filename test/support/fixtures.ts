@@ -9,10 +9,15 @@ const WIDE = {width: 1280, height: 800};
 /** Chromium logs every refused or dropped request, and journeys cause those on purpose. */
 const FAILED_REQUEST = /^Failed to load resource/;
 
-/** Runs in the page before the app does, and only once, so that signing out lasts. */
-function rememberSignIn(secret) {
-  if (location.protocol === 'about:' || sessionStorage.length > 0) return;
-  sessionStorage.keychain = secret;
+/** Hands the app a sign-in that the fixture already has, since codes are 30 seconds apart. */
+async function adoptSignIn(page, user) {
+  const {accessToken, refreshToken} = user;
+  const answerOnce = (url, json) => page.route(url, route => route.fulfill({json}), {times: 1});
+  await answerOnce('**/auth/otp/request', {sentBy: 'sms'});
+  await answerOnce('**/auth/otp/verify', {accessToken, refreshToken, user: await user.get('/me')});
+  await askForCode(page, user.phone);
+  await enterCode(page, '000000');
+  await page.getByLabel('Six-digit code').waitFor({state: 'detached'});
 }
 
 export const test = base.extend({
@@ -64,12 +69,8 @@ export const test = base.extend({
       opened.push(context);
       watchErrors(context);
       const page = await context.newPage();
-      if (user) {
-        const {accessToken, refreshToken} = user;
-        const secret = {accessToken, refreshToken, user: await user.get('/me')};
-        await page.addInitScript(rememberSignIn, JSON.stringify(secret));
-      }
       await page.goto(path);
+      if (user) await adoptSignIn(page, user);
       await page.getByRole('heading', {level: 1}).waitFor();
       return page;
     });

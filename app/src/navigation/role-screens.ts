@@ -1,4 +1,5 @@
 import type {Role} from '@brakeline/contract';
+import type {NavigatorScreenParams, ParamListBase} from '@react-navigation/native';
 import {approvalsScreens, type ApprovalsParams} from './areas/approvals.routes';
 import {batchesScreens, type BatchesParams} from './areas/batches.routes';
 import {catalogueScreens, type CatalogueParams} from './areas/catalogue.routes';
@@ -9,6 +10,7 @@ import {ledgerScreens, type LedgerParams} from './areas/ledger.routes';
 import {manageScreens, type ManageParams} from './areas/manage.routes';
 import {newsScreens, type NewsParams} from './areas/news.routes';
 import {ordersScreens, type OrdersParams} from './areas/orders.routes';
+import {outboxScreens, type OutboxParams} from './areas/outbox.routes';
 import {performanceScreens, type PerformanceParams} from './areas/performance.routes';
 import {profileScreens, type ProfileParams} from './areas/profile.routes';
 import {retailersScreens, type RetailersParams} from './areas/retailers.routes';
@@ -27,6 +29,7 @@ type AllParams = ApprovalsParams &
   ManageParams &
   NewsParams &
   OrdersParams &
+  OutboxParams &
   PerformanceParams &
   ProfileParams &
   RetailersParams &
@@ -34,13 +37,14 @@ type AllParams = ApprovalsParams &
   ScansParams &
   UsersParams;
 
-/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type -- React Navigation reads its types from here */
 declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types here
   namespace ReactNavigation {
-    interface RootParamList extends AllParams {}
+    interface RootParamList extends AllParams {
+      Tabs: NavigatorScreenParams<ParamListBase>;
+    }
   }
 }
-/* eslint-enable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type */
 
 const allScreens: Record<string, Screen> = {
   ...approvalsScreens,
@@ -53,6 +57,7 @@ const allScreens: Record<string, Screen> = {
   ...manageScreens,
   ...newsScreens,
   ...ordersScreens,
+  ...outboxScreens,
   ...performanceScreens,
   ...profileScreens,
   ...retailersScreens,

@@ -1,0 +1,3 @@
+import {startInBrowser} from '../src/start-in-browser';
+
+startInBrowser({basePath: '/desk'});

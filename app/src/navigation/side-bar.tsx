@@ -1,0 +1,50 @@
+import {getFocusedRouteNameFromRoute, type NavigationState} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Logo, Text} from '../components';
+import {useUser} from '../hooks/use-session';
+import type {TabScreen} from './role-screens';
+import {TabButton} from './tab-button';
+
+interface SideBarProps {
+  tabs: TabScreen[];
+  stack: NavigationState;
+  onOpen(name: string): void;
+}
+
+/** The tabs of a wide window. It stands outside the stack, so it stays beside detail screens. */
+export function SideBar({tabs, stack, onOpen}: SideBarProps) {
+  const {t} = useTranslation();
+  const {role} = useUser();
+  const {top, left} = useSafeAreaInsets();
+  const [tabsRoute] = stack.routes;
+  const current = (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? tabs[0]?.name;
+  return (
+    <View
+      role="navigation"
+      className="border-r border-line bg-card"
+      style={{paddingTop: top, paddingLeft: left}}>
+      <ScrollView contentContainerClassName="w-60 gap-3 px-3 pb-3">
+        <View className="min-h-[60px] flex-row items-center gap-3 px-1 pt-2">
+          <Logo size={40} />
+          <View>
+            <Text variant="heading">Brakeline</Text>
+            <Text variant="label">{t(`common.roles.${role}`)}</Text>
+          </View>
+        </View>
+        <View role="tablist" className="gap-1">
+          {tabs.map(screen => (
+            <TabButton
+              key={screen.name}
+              beside
+              screen={screen}
+              selected={screen.name === current}
+              onPress={() => onOpen(screen.name)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
