@@ -530,7 +530,7 @@ CREATE UNIQUE INDEX "bill_number_in_use" ON "bills" USING btree (lower("bill_no"
 CREATE INDEX "bills_by_order" ON "bills" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "bills_by_retailer" ON "bills" USING btree ("retailer_id");--> statement-breakpoint
 CREATE INDEX "bills_by_file" ON "bills" USING btree ("file_url") WHERE "bills"."file_url" is not null;--> statement-breakpoint
-CREATE INDEX "ledger_by_retailer" ON "ledger_entries" USING btree ("retailer_id","date","sequence");--> statement-breakpoint
+CREATE INDEX "ledger_by_retailer" ON "ledger_entries" USING btree ("retailer_id","date","sequence","debit_paise","credit_paise");--> statement-breakpoint
 CREATE INDEX "ledger_returns_by_order" ON "ledger_entries" USING btree ("order_id") WHERE "ledger_entries"."returned_value_paise" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_once_per_record" ON "ledger_entries" USING btree ("ref_id","type");--> statement-breakpoint
 CREATE INDEX "open_items_by_retailer" ON "open_items" USING btree ("retailer_id","due_date","open_paise");--> statement-breakpoint
@@ -634,7 +634,9 @@ CREATE POLICY "admin_update" ON "targets" AS PERMISSIVE FOR UPDATE TO "brakeline
 CREATE POLICY "admin_delete" ON "targets" AS PERMISSIVE FOR DELETE TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "follow_ups" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "salesman_select" ON "follow_ups" AS PERMISSIVE FOR SELECT TO "brakeline_salesman" USING ("follow_ups"."retailer_id" = any(array(select id from users where assigned_salesman_id = (select current_setting('brakeline.user_id')::uuid))));--> statement-breakpoint
+CREATE POLICY "system_select" ON "follow_ups" AS PERMISSIVE FOR SELECT TO "brakeline_system" USING (true);--> statement-breakpoint
 CREATE POLICY "salesman_insert" ON "follow_ups" AS PERMISSIVE FOR INSERT TO "brakeline_salesman" WITH CHECK ("follow_ups"."retailer_id" = any(array(select id from users where assigned_salesman_id = (select current_setting('brakeline.user_id')::uuid))) and "follow_ups"."salesman_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
+CREATE POLICY "system_update" ON "follow_ups" AS PERMISSIVE FOR UPDATE TO "brakeline_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "bills" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "salesman_select" ON "bills" AS PERMISSIVE FOR SELECT TO "brakeline_salesman" USING ("bills"."retailer_id" = any(array(select id from users where assigned_salesman_id = (select current_setting('brakeline.user_id')::uuid))));--> statement-breakpoint
 CREATE POLICY "retailer_select" ON "bills" AS PERMISSIVE FOR SELECT TO "brakeline_retailer" USING ("bills"."retailer_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint

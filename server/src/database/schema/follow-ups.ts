@@ -18,8 +18,10 @@ export const followUps = pgTable(
   table => [
     index('follow_ups_by_retailer').on(table.retailerId, table.createdAt, table.id),
     ...allow({
-      select: {admin: anyRow, salesman: isMyRetailer(table.retailerId)},
+      select: {admin: anyRow, salesman: isMyRetailer(table.retailerId), system: anyRow},
       insert: {salesman: sql`${isMyRetailer(table.retailerId)} and ${isMe(table.salesmanId)}`},
+      // Erasing an account strikes that person's details out of the notes.
+      update: {system: {rows: anyRow, columns: [table.note]}},
     }),
   ],
 );

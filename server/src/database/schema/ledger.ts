@@ -128,7 +128,14 @@ export const ledgerEntries = pgTable(
     reason: text(),
   },
   table => [
-    index('ledger_by_retailer').on(table.retailerId, table.date, table.sequence),
+    // With the amounts, a balance adds up from the index alone.
+    index('ledger_by_retailer').on(
+      table.retailerId,
+      table.date,
+      table.sequence,
+      table.debit,
+      table.credit,
+    ),
     index('ledger_returns_by_order')
       .on(table.orderId)
       .where(sql`${table.returnedValue} is not null`),

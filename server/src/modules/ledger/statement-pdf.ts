@@ -1,14 +1,18 @@
 import {createRequire} from 'node:module';
 import {buffer} from 'node:stream/consumers';
 import {setImmediate as letOthersRun} from 'node:timers/promises';
+import {openSync} from 'fontkit';
 import PDFDocument from 'pdfkit';
 import {dayText, type Statement, type StatementRow, statementRows} from './statement.ts';
 
 type Pdf = PDFKit.PDFDocument;
 
 // A PDF's built-in fonts have neither ₹ nor Devanagari.
-const mukta = (weight: string) =>
-  createRequire(import.meta.url).resolve(`@expo-google-fonts/mukta/${weight}/Mukta_${weight}.ttf`);
+function mukta(weight: string) {
+  const file = `@expo-google-fonts/mukta/${weight}/Mukta_${weight}.ttf`;
+  // Parsing is half the cost of a statement. pdfkit takes a parsed font, though its types do not.
+  return openSync(createRequire(import.meta.url).resolve(file)) as unknown as Uint8Array;
+}
 const fonts = {regular: mukta('400Regular'), bold: mukta('700Bold')};
 
 const colors = {
@@ -139,7 +143,7 @@ export async function statementPdf(statement: Statement): Promise<Buffer> {
     bufferPages: true,
     info: {Title: `Statement of account: ${statement.shopName}`},
   });
-  for (const [name, path] of Object.entries(fonts)) pdf.registerFont(name, path);
+  for (const [name, font] of Object.entries(fonts)) pdf.registerFont(name, font);
 
   drawHeading(pdf, statement, closing.balance);
   drawRow(pdf, headings, 'strong');
