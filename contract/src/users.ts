@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {decision} from './decision.ts';
 import {
   byId,
   clearable,
@@ -6,6 +7,7 @@ import {
   id,
   mediaUrl,
   pageOf,
+  paging,
   searching,
   stored,
   text,
@@ -53,17 +55,27 @@ export const user = z.object({
   shopName: z.string().nullable(),
   address: z.string().nullable(),
   taxId: z.string().nullable(),
+  /** Null until the account is first active. */
   approvedAt: stored.instant.nullable(),
+  erasedAt: stored.instant.nullable(),
   createdBy: stored.id.nullable(),
   createdAt: stored.instant,
 });
 export type User = z.output<typeof user>;
 
-export const profile = user.omit({assignedSalesmanName: true}).extend({
+/** An account's status, with the two kinds of `suspended` that have rules of their own. */
+export function standingOf(account: Pick<User, 'status' | 'approvedAt' | 'erasedAt'>) {
+  if (account.erasedAt) return 'erased';
+  return account.status === 'suspended' && !account.approvedAt ? 'rejected' : account.status;
+}
+export type Standing = ReturnType<typeof standingOf>;
+
+export const profile = user.omit({assignedSalesmanName: true, erasedAt: true}).extend({
   language: z.enum(languages),
   mutedTopics: z.array(z.enum(pushTopics)),
   /** A retailer's salesman, if one is assigned and active. */
   salesman: z.object({id: stored.id, name: z.string(), phone: z.string().nullable()}).nullable(),
+  deletionRequestedAt: stored.instant.nullish(),
 });
 export type Profile = z.output<typeof profile>;
 
@@ -106,6 +118,12 @@ const userFilters = searching.extend({
 });
 export type UserFilters = z.output<typeof userFilters>;
 
+const applicant = user.extend({
+  /** Up to three other accounts that have this tax ID. */
+  sameTaxIdAs: z.array(z.string()),
+});
+export type Applicant = z.output<typeof applicant>;
+
 export const profileRoutes = defineRoutes({
   get: {method: 'GET', path: '/me', summary: 'The signed-in user', input: nothing, answer: profile},
   update: {
@@ -136,8 +154,22 @@ export const userRoutes = defineRoutes({
   update: {
     method: 'PATCH',
     path: '/users/:id',
-    summary: 'Change a user',
+    summary: "Change a user; a salesman's change submits a never-approved retailer again",
     input: userChanges,
+    answer: user,
+  },
+  awaiting: {
+    method: 'GET',
+    path: '/approvals/accounts',
+    summary: 'Accounts waiting for approval, oldest first',
+    input: paging,
+    answer: pageOf(applicant),
+  },
+  decide: {
+    method: 'POST',
+    path: '/approvals/accounts/:id',
+    summary: 'Approve or reject an account',
+    input: decision,
     answer: user,
   },
 });
@@ -150,6 +182,7 @@ export const userErrors = defineErrors({
   own_standing: [403, 'You cannot change your own role, status, region or salesman.'],
   last_admin: [409, 'The company needs at least one active admin.'],
   admin_only_change: [403, 'Only an admin can make this change.'],
+  account_erased: [409, 'This account has been deleted, so it cannot be changed.'],
   role_in_use: [
     409,
     'This account has retailers or trade in its present role. Create a new account instead.',

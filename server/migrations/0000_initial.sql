@@ -564,11 +564,14 @@ CREATE INDEX "scans_unrecognised" ON "scans" USING btree ("region_id","mechanic_
 CREATE INDEX "daily_totals_by_day" ON "daily_totals" USING btree ("day");--> statement-breakpoint
 CREATE INDEX "ranking_blocks_by_day" ON "ranking_blocks" USING btree ("kind","days","first_day","region_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "deletion_requests_by_user" ON "deletion_requests" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "deletion_requests_by_status" ON "deletion_requests" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "phone_in_use" ON "users" USING btree ("phone");--> statement-breakpoint
 CREATE UNIQUE INDEX "email_in_use" ON "users" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "users_by_name" ON "users" USING btree ("display_name","id");--> statement-breakpoint
 CREATE INDEX "users_by_role" ON "users" USING btree ("role","display_name","id");--> statement-breakpoint
-CREATE INDEX "users_by_salesman" ON "users" USING btree ("assigned_salesman_id");--> statement-breakpoint
+CREATE INDEX "users_by_salesman" ON "users" USING btree ("assigned_salesman_id","display_name","id");--> statement-breakpoint
+CREATE INDEX "users_by_status" ON "users" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "users_by_tax_id" ON "users" USING btree ("tax_id");--> statement-breakpoint
 CREATE INDEX "users_by_photo" ON "users" USING btree ("photo_url") WHERE "users"."photo_url" is not null;--> statement-breakpoint
 CREATE POLICY "admin_select" ON "audit_entries" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "audit_entries" AS PERMISSIVE FOR INSERT TO "brakeline_admin" WITH CHECK ("audit_entries"."actor_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
@@ -746,6 +749,7 @@ CREATE POLICY "admin_select" ON "deletion_requests" AS PERMISSIVE FOR SELECT TO 
 CREATE POLICY "salesman_select" ON "deletion_requests" AS PERMISSIVE FOR SELECT TO "brakeline_salesman" USING ("deletion_requests"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
 CREATE POLICY "retailer_select" ON "deletion_requests" AS PERMISSIVE FOR SELECT TO "brakeline_retailer" USING ("deletion_requests"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
 CREATE POLICY "mechanic_select" ON "deletion_requests" AS PERMISSIVE FOR SELECT TO "brakeline_mechanic" USING ("deletion_requests"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
+CREATE POLICY "system_select" ON "deletion_requests" AS PERMISSIVE FOR SELECT TO "brakeline_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "deletion_requests" AS PERMISSIVE FOR INSERT TO "brakeline_admin" WITH CHECK ("deletion_requests"."user_id" = (select current_setting('brakeline.user_id')::uuid) and "deletion_requests"."status" = 'open');--> statement-breakpoint
 CREATE POLICY "salesman_insert" ON "deletion_requests" AS PERMISSIVE FOR INSERT TO "brakeline_salesman" WITH CHECK ("deletion_requests"."user_id" = (select current_setting('brakeline.user_id')::uuid) and "deletion_requests"."status" = 'open');--> statement-breakpoint
 CREATE POLICY "retailer_insert" ON "deletion_requests" AS PERMISSIVE FOR INSERT TO "brakeline_retailer" WITH CHECK ("deletion_requests"."user_id" = (select current_setting('brakeline.user_id')::uuid) and "deletion_requests"."status" = 'open');--> statement-breakpoint

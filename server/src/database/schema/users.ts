@@ -60,7 +60,9 @@ export const users = pgTable(
       uniqueIndex('email_in_use').on(table.email),
       index('users_by_name').on(table.displayName, table.id),
       index('users_by_role').on(table.role, table.displayName, table.id),
-      index('users_by_salesman').on(table.assignedSalesmanId),
+      index('users_by_salesman').on(table.assignedSalesmanId, table.displayName, table.id),
+      index('users_by_status').on(table.status, table.createdAt, table.id),
+      index('users_by_tax_id').on(table.taxId),
       uploadIndex('users_by_photo', table.photoUrl),
       check('region_required', sql`${table.role} = 'admin' or ${table.regionId} is not null`),
       check(
@@ -111,10 +113,11 @@ export const deletionRequests = pgTable(
   },
   table => [
     uniqueIndex('deletion_requests_by_user').on(table.userId),
+    index('deletion_requests_by_status').on(table.status, table.createdAt, table.id),
     ...allow({
-      select: {...everyUser(isMe(table.userId)), admin: anyRow},
+      select: {...everyUser(isMe(table.userId)), admin: anyRow, system: anyRow},
       insert: everyUser(sql`${isMe(table.userId)} and ${table.status} = 'open'`),
-      update: {admin: anyRow},
+      update: {admin: {rows: anyRow, columns: [table.status]}},
     }),
   ],
 );

@@ -1,6 +1,8 @@
 import {
   type ById,
+  type Decision,
   type NewUser,
+  type Paging,
   type UserChanges,
   type UserFilters,
   userRoutes,
@@ -8,11 +10,15 @@ import {
 import {Controller} from '@nestjs/common';
 import type {Actor} from '../../platform/actor.ts';
 import {Allow, CurrentActor, Input, Serves} from '../../platform/http/decorators.ts';
+import {OnboardingService} from './onboarding.service.ts';
 import {UsersService} from './users.service.ts';
 
 @Controller()
 export class UsersController {
-  constructor(private readonly users: UsersService) {}
+  constructor(
+    private readonly users: UsersService,
+    private readonly onboarding: OnboardingService,
+  ) {}
 
   @Serves(userRoutes.list)
   @Allow('admin', 'salesman')
@@ -33,8 +39,22 @@ export class UsersController {
   }
 
   @Serves(userRoutes.update)
-  @Allow('admin')
+  @Allow('admin', 'salesman')
   update(@CurrentActor() actor: Actor, @Input() changes: UserChanges) {
-    return this.users.update(actor, changes);
+    return actor.role === 'admin'
+      ? this.users.update(actor, changes)
+      : this.onboarding.correct(actor, changes);
+  }
+
+  @Serves(userRoutes.awaiting)
+  @Allow('admin')
+  awaiting(@CurrentActor() actor: Actor, @Input() paging: Paging) {
+    return this.onboarding.awaiting(actor, paging);
+  }
+
+  @Serves(userRoutes.decide)
+  @Allow('admin')
+  decide(@CurrentActor() actor: Actor, @Input() decision: Decision) {
+    return this.onboarding.decide(actor, decision);
   }
 }

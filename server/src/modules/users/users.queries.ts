@@ -1,26 +1,40 @@
-import type {ById, UserFilters} from '@brakeline/contract';
-import {and, eq, getTableColumns, ne, sql} from 'drizzle-orm';
+import type {ById, Paging, UserFilters} from '@brakeline/contract';
+import {and, eq, getTableColumns, isNull, ne, or, sql} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
-import {equals, matches} from '../../database/filters.ts';
+import {equals, isAnyOf, matches} from '../../database/filters.ts';
 import {paged} from '../../database/paging.ts';
 import {prepared, type Slots} from '../../database/prepared.ts';
-import {ledgerEntries, orders, payments, regions, users} from '../../database/schema/index.ts';
+import {
+  deletionRequests,
+  ledgerEntries,
+  orders,
+  payments,
+  regions,
+  sessions,
+  signInCodes,
+  users,
+} from '../../database/schema/index.ts';
 import type {Db, Transaction} from '../../database/transaction.ts';
-import {hasChanges, insertInto} from '../../database/writes.ts';
+import {hasChanges, insertInto, insertMany} from '../../database/writes.ts';
 
 export type UserRow = typeof users.$inferSelect;
+export type NewUserRow = typeof users.$inferInsert;
 
-const salesmen = alias(users, 'salesmen');
+export const salesmen = alias(users, 'salesmen');
+export const ownSalesman = eq(salesmen.id, users.assignedSalesmanId);
+export const ownRegion = eq(regions.id, users.regionId);
+
 const {searchKey, ...ownColumns} = getTableColumns(users);
-const userColumns = {...ownColumns, regionName: regions.name};
-const ownRegion = eq(regions.id, users.regionId);
+const profileColumns = {...ownColumns, regionName: regions.name};
+export const userColumns = {...profileColumns, assignedSalesmanName: salesmen.name};
+export const byName = {displayName: users.displayName, id: users.id};
 
 const selectUsers = (db: Db) =>
   db
-    .select({...userColumns, assignedSalesmanName: salesmen.name})
+    .select(userColumns)
     .from(users)
     .leftJoin(regions, ownRegion)
-    .leftJoin(salesmen, eq(salesmen.id, users.assignedSalesmanId))
+    .leftJoin(salesmen, ownSalesman)
     .$dynamic();
 
 export const listUsers = paged({
@@ -32,7 +46,23 @@ export const listUsers = paged({
     equals(users.regionId, filters.regionId),
     equals(users.assignedSalesmanId, filters.assignedSalesmanId),
   ],
-  orderBy: {displayName: users.displayName, id: users.id},
+  orderBy: byName,
+});
+
+const sameTaxIdAs = sql<string[]>`array(
+  select other.display_name from ${users} other
+  where other.tax_id = ${users.taxId} and other.id <> ${users.id} order by other.created_at limit 3)`;
+
+export const listApplicants = paged({
+  select: db =>
+    db
+      .select({...userColumns, sameTaxIdAs})
+      .from(users)
+      .leftJoin(regions, ownRegion)
+      .leftJoin(salesmen, ownSalesman)
+      .$dynamic(),
+  where: (_paging: Slots<Paging>) => [eq(users.status, 'pending')],
+  orderBy: {createdAt: users.createdAt, id: users.id},
 });
 
 export const findUser = prepared((db, {id}: Slots<ById>) =>
@@ -40,7 +70,12 @@ export const findUser = prepared((db, {id}: Slots<ById>) =>
 );
 
 export const findProfile = prepared((db, {id}: Slots<ById>) =>
-  db.select(userColumns).from(users).leftJoin(regions, ownRegion).where(eq(users.id, id)),
+  db
+    .select({...profileColumns, deletionRequestedAt: deletionRequests.createdAt})
+    .from(users)
+    .leftJoin(regions, ownRegion)
+    .leftJoin(deletionRequests, eq(deletionRequests.userId, users.id))
+    .where(eq(users.id, id)),
 );
 
 export const lockUser = ({db}: Transaction, id: string) =>
@@ -48,24 +83,49 @@ export const lockUser = ({db}: Transaction, id: string) =>
 
 export const insertUser = insertInto(users);
 
-export async function updateUser(
-  {db}: Transaction,
-  id: string,
-  changes: Partial<typeof users.$inferInsert>,
-) {
-  if (hasChanges(changes)) await db.update(users).set(changes).where(eq(users.id, id));
+export const upsertUsers = (tx: Transaction, rows: NewUserRow[]) =>
+  insertMany(
+    tx,
+    users,
+    rows,
+    sql`on conflict (id) do update
+    set role = excluded.role, name = excluded.name, email = excluded.email,
+      region_id = excluded.region_id, assigned_salesman_id = excluded.assigned_salesman_id,
+      shop_name = excluded.shop_name, address = excluded.address, tax_id = excluded.tax_id
+    where users.role <> 'admin' and users.erased_at is null`,
+  );
+
+/** Leaves an erased account alone, so that a change already under way cannot bring a name back. */
+export async function updateUser({db}: Transaction, id: string, changes: Partial<NewUserRow>) {
+  if (!hasChanges(changes)) return;
+  await db
+    .update(users)
+    .set(changes)
+    .where(and(eq(users.id, id), isNull(users.erasedAt)));
 }
+
+export const endSignIns = (tx: Transaction, userId: string) =>
+  tx.asSystem(async () => {
+    // Codes first: that waits for a sign-in which is spending one, and whose session then goes too.
+    await tx.db.delete(signInCodes).where(eq(signInCodes.userId, userId));
+    await tx.db.delete(sessions).where(eq(sessions.userId, userId));
+  });
 
 export const countOtherActiveAdmins = ({db}: Transaction, id: string) =>
   db.$count(users, and(eq(users.role, 'admin'), eq(users.status, 'active'), ne(users.id, id)));
 
-/** Whether any retailer, order or money hangs on the user's present role. */
-export async function hasTrade({db}: Transaction, id: string): Promise<boolean> {
-  const {rowCount} = await db.execute(sql`
-    select from ${users} where ${users.assignedSalesmanId} = ${id}
-    union all select from ${orders} where ${orders.retailerId} = ${id}
-    union all select from ${payments} where ${payments.retailerId} = ${id}
-    union all select from ${ledgerEntries} where ${ledgerEntries.retailerId} = ${id}
-    limit 1`);
-  return Boolean(rowCount);
+/** Those of the users on whose present role a retailer, an order or money hangs. */
+export async function findTrading({db}: Transaction, ids: string[]): Promise<Set<string>> {
+  const accounts = alias(users, 'accounts');
+  const ties = [
+    users.assignedSalesmanId,
+    orders.retailerId,
+    payments.retailerId,
+    ledgerEntries.retailerId,
+  ].map(column => sql`(select true from ${column.table} where ${column} = ${accounts.id} limit 1)`);
+  const trading = await db
+    .select({id: accounts.id})
+    .from(accounts)
+    .where(and(isAnyOf(accounts.id, ids), or(...ties)));
+  return new Set(trading.map(({id}) => id));
 }

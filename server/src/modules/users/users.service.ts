@@ -1,4 +1,11 @@
-import type {NewUser, User, UserChanges, UserFilters} from '@brakeline/contract';
+import {
+  type NewUser,
+  phone,
+  type Role,
+  type User,
+  type UserChanges,
+  type UserFilters,
+} from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
 import type {Actor} from '../../platform/actor.ts';
 import {changedFields} from '../../platform/changed-fields.ts';
@@ -6,31 +13,57 @@ import {Clock} from '../../platform/clock.ts';
 import {once} from '../../platform/idempotency.ts';
 import {found, Refusal} from '../../platform/refusal.ts';
 import {AuditService} from '../audit/audit.service.ts';
-import {findRegion} from '../catalogue/regions.queries.ts';
+import {NotificationsService} from '../notifications/notifications.service.ts';
 import {
-  countOtherActiveAdmins,
+  type AccountChanges,
+  checkPlacement,
+  checkStanding,
+  lockAccount,
+  lockAccounts,
+} from './account-rules.ts';
+import {
+  endSignIns,
   findUser,
-  hasTrade,
   insertUser,
   listUsers,
-  lockUser,
   updateUser,
+  upsertUsers,
   type UserRow,
 } from './users.queries.ts';
 
-type Changes = Omit<UserChanges, 'id'>;
+export type UserDetails = {role: Exclude<Role, 'admin'>} & Pick<
+  UserRow,
+  | 'id'
+  | 'name'
+  | 'phone'
+  | 'email'
+  | 'regionId'
+  | 'assignedSalesmanId'
+  | 'shopName'
+  | 'address'
+  | 'taxId'
+>;
 
-const STANDING = ['role', 'status', 'regionId', 'assignedSalesmanId'] as const;
+function onboardedBy(salesman: Actor, {role, email, assignedSalesmanId}: NewUser) {
+  if (role !== 'retailer' || email || (assignedSalesmanId ?? salesman.id) !== salesman.id) {
+    throw new Refusal('admin_only_change');
+  }
+  return {status: 'pending', assignedSalesmanId: salesman.id} as const;
+}
+
+const activeFrom = (approvedAt: string) =>
+  ({status: 'active', statusReason: null, approvedAt}) as const;
 
 @Injectable()
 export class UsersService {
   constructor(
     private readonly clock: Clock,
     private readonly audit: AuditService,
+    private readonly notifications: NotificationsService,
   ) {}
 
-  list({tx}: Actor, filters: UserFilters) {
-    return listUsers(tx, filters);
+  list({tx}: Actor, {q, ...filters}: UserFilters) {
+    return listUsers(tx, {...filters, q: phone.safeParse(q).data ?? q});
   }
 
   async get({tx}: Actor, id: string): Promise<User> {
@@ -41,62 +74,60 @@ export class UsersService {
     const userId = await once(actor, 'user', input, async id => {
       const {clientId, ...user} = input;
       const createdAt = this.clock.now();
-      const standing =
-        actor.role === 'admin'
-          ? {status: 'active' as const, approvedAt: createdAt}
-          : this.onboardedBy(actor, input);
-      await this.checkPlacement(actor, user);
+      const standing = actor.role === 'admin' ? activeFrom(createdAt) : onboardedBy(actor, input);
+      await checkPlacement(actor.tx, user, user);
       await insertUser(actor.tx, {...user, ...standing, id, createdBy: actor.id, createdAt});
       await this.audit.record(actor, 'create', 'user', id, user);
     });
     return this.get(actor, userId);
   }
 
-  async update(actor: Actor, {id, ...asked}: UserChanges): Promise<User> {
-    // One at a time, or two admins could suspend each other and leave none.
-    await actor.tx.lock('accounts');
-    const user = found((await lockUser(actor.tx, id)).filter(({erasedAt}) => !erasedAt));
+  async update(admin: Actor, {id, ...asked}: UserChanges): Promise<User> {
+    const user = await lockAccount(admin, id);
     const changes = changedFields(user, asked);
-    await this.checkStanding(actor, user, changes);
-    await this.checkPlacement(actor, changes);
-    await updateUser(actor.tx, id, {
-      ...(changes.role && {assignedSalesmanId: null}),
-      ...(changes.status === 'active' && {
-        statusReason: null,
-        approvedAt: user.approvedAt ?? this.clock.now(),
-      }),
-      ...changes,
-    });
-    await this.audit.record(actor, 'update', 'user', id, changes);
-    return this.get(actor, id);
-  }
-
-  private onboardedBy(salesman: Actor, {role, email, assignedSalesmanId}: NewUser) {
-    if (role !== 'retailer' || email || (assignedSalesmanId ?? salesman.id) !== salesman.id) {
-      throw new Refusal('admin_only_change');
+    if (Object.keys(changes).length > 0) {
+      await this.change(admin, user, changes);
+      await this.audit.record(admin, 'update', 'user', id, changes);
     }
-    return {status: 'pending' as const, assignedSalesmanId: salesman.id};
+    return this.get(admin, id);
   }
 
-  private async checkStanding({id, tx}: Actor, user: UserRow, changes: Changes): Promise<void> {
-    if (user.id === id && STANDING.some(field => field in changes))
-      throw new Refusal('own_standing');
-    const losesAdmin =
-      user.role === 'admin' && user.status === 'active' && (changes.role || changes.status);
-    if (losesAdmin && (await countOtherActiveAdmins(tx, user.id)) === 0)
-      throw new Refusal('last_admin');
-    if (changes.role && (await hasTrade(tx, user.id))) throw new Refusal('role_in_use');
-  }
-
-  private async checkPlacement(
-    {tx}: Actor,
-    {regionId, assignedSalesmanId}: Changes,
+  /** Changes an account that `lockAccount` gave. The caller writes the audit row. */
+  async change(
+    admin: Actor,
+    user: UserRow,
+    changes: AccountChanges & {statusReason?: string | null},
   ): Promise<void> {
-    if (regionId && !found(await findRegion(tx, regionId)).active)
-      throw new Refusal('region_inactive');
-    if (!assignedSalesmanId) return;
-    const [salesman] = await findUser(tx, {id: assignedSalesmanId});
-    if (salesman?.role !== 'salesman' || salesman.status !== 'active')
-      throw new Refusal('salesman_invalid');
+    const {id, approvedAt} = user;
+    const {role, status, assignedSalesmanId = user.assignedSalesmanId} = changes;
+    await checkStanding(admin, user, changes);
+    await checkPlacement(admin.tx, user, changes);
+    if (changes.phone && !approvedAt) await endSignIns(admin.tx, id);
+    await updateUser(admin.tx, id, {
+      ...(role && {assignedSalesmanId: null}),
+      ...(status && {statusReason: null}),
+      ...changes,
+      ...(status === 'active' && activeFrom(approvedAt ?? this.clock.now())),
+    });
+    if (approvedAt || !status || status === 'pending') return;
+    await this.notifications.notify(admin, {
+      kind: status === 'active' ? 'account_approved' : 'account_rejected',
+      recordId: id,
+      subjectId: id,
+      to: [assignedSalesmanId],
+    });
+  }
+
+  /**
+   * Creates or changes many users at once, by id. New ones are active, and known ones keep their
+   * status and phone. The caller checks each row's `placementFault` and writes the audit row.
+   */
+  async saveMany({id: createdBy, tx}: Actor, users: UserDetails[]): Promise<void> {
+    const createdAt = this.clock.now();
+    const rows = users.map(user => ({...user, ...activeFrom(createdAt), createdBy, createdAt}));
+    // A new salesman must be stored before the retailers who name him.
+    rows.sort((one, other) => Number(other.role === 'salesman') - Number(one.role === 'salesman'));
+    await lockAccounts(tx);
+    await upsertUsers(tx, rows);
   }
 }
