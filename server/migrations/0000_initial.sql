@@ -521,6 +521,7 @@ CREATE INDEX "incentives_by_cost" ON "incentives" USING btree ("points_cost","id
 CREATE INDEX "incentives_by_image" ON "incentives" USING btree ("image_url") WHERE "incentives"."image_url" is not null;--> statement-breakpoint
 CREATE INDEX "commissions_by_day" ON "commissions" USING btree ("date","id");--> statement-breakpoint
 CREATE INDEX "commissions_by_salesman" ON "commissions" USING btree ("salesman_id","date","id");--> statement-breakpoint
+CREATE INDEX "commissions_by_region" ON "commissions" USING btree ("region_id","date","id");--> statement-breakpoint
 CREATE INDEX "commissions_by_status" ON "commissions" USING btree ("status","date","id");--> statement-breakpoint
 CREATE INDEX "commissions_unpaid" ON "commissions" USING btree ("salesman_id","date","id") WHERE "commissions"."status" = 'accrued';--> statement-breakpoint
 CREATE INDEX "commissions_by_order" ON "commissions" USING btree ("order_id");--> statement-breakpoint

@@ -49,9 +49,9 @@ export const rankingFacts = (
 
 /**
  * Thousands of parts sell each day, so a year of daily sums is too much to add up. Rankings are
- * kept in blocks of these many days, counted from `EPOCH`. About fifteen make up any year.
+ * kept in blocks of these many days, counted from `EPOCH`. About ten make up any year.
  */
-export const BLOCK_LENGTHS = [64, 16, 4, 1];
+export const BLOCK_LENGTHS = [128, 64, 32, 16, 8, 4, 1];
 export const EPOCH = '1970-01-01';
 
 export const addToRanking = (kind: RankingKind, facts: string, lengths = BLOCK_LENGTHS) => `

@@ -59,6 +59,7 @@ export const commissions = pgTable(
   table => [
     index('commissions_by_day').on(table.date, table.id),
     index('commissions_by_salesman').on(table.salesmanId, table.date, table.id),
+    index('commissions_by_region').on(table.regionId, table.date, table.id),
     index('commissions_by_status').on(table.status, table.date, table.id),
     index('commissions_unpaid')
       .on(table.salesmanId, table.date, table.id)

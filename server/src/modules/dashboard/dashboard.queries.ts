@@ -41,11 +41,16 @@ export const findSums = ({db}: Transaction, period: Period, step: Trend['step'])
 
 export type Sum = Awaited<ReturnType<typeof findSums>>[number];
 
+/** The planner cannot see how long the arrays are, and would spill to disk or sum them twice. */
+export const planForRanking = ({db}: Transaction) =>
+  db.execute(`set local work_mem = '32MB'; set local max_parallel_workers_per_gather = 0`);
+
+/** Doubles add up faster than numerics, and hold whole paise exactly as far as JavaScript does. */
 function leaders(kind: RankingKind, period: Period) {
   const {from, to, regionId, summarised} = period;
   const blocks = JSON.stringify(blocksCovering(from, to < summarised ? to : summarised));
   return sql`(
-    select id, sum(count) as count, sum(amount) as amount from (
+    select id, sum(count::float8) as count, sum(amount::float8) as amount from (
       select unnest(ids) as id, unnest(counts) as count, unnest(amounts_paise) as amount
       from json_to_recordset(${blocks}) wanted(days int, "firstDay" date)
         join ranking_blocks block on block.days = wanted.days and first_day = "firstDay"
@@ -54,7 +59,7 @@ function leaders(kind: RankingKind, period: Period) {
       select id, count, amount from (${sql.raw(rankingFacts(kind))}) fact
       where ${inPeriod(period)} and day > ${summarised}
     ) sales
-    group by id having sum(amount) > 0 order by amount desc, id limit ${TOP_PLACES}
+    group by id having sum(amount::float8) > 0 order by amount desc, id limit ${TOP_PLACES}
   ) leader`;
 }
 

@@ -8,6 +8,7 @@ import {
   findTopParts,
   findTopRetailers,
   type Period,
+  planForRanking,
   type Sum,
 } from './dashboard.queries.ts';
 import {findSummarisedThrough} from './summaries.queries.ts';
@@ -59,10 +60,12 @@ export class DashboardService {
   }
 
   async topParts(actor: Actor, filters: DashboardFilters) {
+    await planForRanking(actor.tx);
     return {items: await findTopParts(actor.tx, await periodOf(actor, filters))};
   }
 
   async topRetailers(actor: Actor, filters: DashboardFilters) {
+    await planForRanking(actor.tx);
     return {items: await findTopRetailers(actor.tx, await periodOf(actor, filters))};
   }
 }
