@@ -1,0 +1,87 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ButtonPair, Card, PagedList, SectionTitle, Text} from '../../components';
+import {BalanceCard} from '../../components/dues-card';
+import {usePaged} from '../../hooks/use-paged';
+import {useUser} from '../../hooks/use-session';
+import {collectionsApi} from '../../services/collections.api';
+import {ledgerApi} from '../../services/ledger.api';
+import {formatInstant} from '../../utils/dates';
+import type {ScreenProps} from '../../utils/screen-props';
+import {Note, useUnsentNotes} from './components/note';
+import {NoteSheet} from './components/note-sheet';
+
+export function CollectionNotesScreen({route}: ScreenProps<'CollectionNotes'>) {
+  const {retailerId} = route.params;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {role} = useUser();
+  const [adding, setAdding] = useState(false);
+  const {firstPage: ledger} = usePaged(ledgerApi.list, {retailerId});
+  const notes = usePaged(collectionsApi.notes, {retailerId});
+  const unsent = useUnsentNotes(retailerId).filter(
+    item => !notes.items?.some(({clientId}) => clientId === item.clientId),
+  );
+  const addNote = {
+    label: t('collections.addNote'),
+    icon: 'plus',
+    onPress: () => setAdding(true),
+  } as const;
+
+  const header = (
+    <>
+      {ledger && <BalanceCard ledger={ledger} named />}
+      <ButtonPair
+        secondary={{
+          label: t('ledger.title'),
+          onPress: () => navigation.navigate('RetailerLedger', {retailerId}),
+        }}
+        primary={{
+          label: t('payments.record'),
+          onPress: () => navigation.navigate('RetailerLedger', {retailerId, pay: true}),
+        }}
+      />
+      <SectionTitle
+        title={t('collections.notes')}
+        action={role === 'salesman' ? addNote : undefined}
+      />
+      {unsent.map(({clientId, input, state, queuedAt}) => (
+        <Card key={clientId}>
+          <Text variant="label">{formatInstant(queuedAt)}</Text>
+          <Note {...input} state={state} />
+        </Card>
+      ))}
+    </>
+  );
+
+  return (
+    <>
+      <PagedList
+        list={notes}
+        keyOf={({id}) => id}
+        renderItem={note => (
+          <Card>
+            <Text variant="label">
+              {[formatInstant(note.createdAt), note.salesmanName].filter(Boolean).join(' · ')}
+            </Text>
+            <Note {...note} />
+          </Card>
+        )}
+        header={header}
+        empty={{
+          icon: 'note-text-outline',
+          title: t('collections.noNotes'),
+          message: t('collections.noNotesHint'),
+        }}
+      />
+      {adding && (
+        <NoteSheet
+          retailerId={retailerId}
+          shopName={ledger?.shopName}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import {formatRupees, type Collection} from '@brakeline/contract';
+import {useTranslation} from 'react-i18next';
+import {Linking, View} from 'react-native';
+import {Button, IconButton, Row, toast} from '../../../components';
+import {AgeingBar} from '../../../components/dues-card';
+import {Note, useUnsentNotes} from './note';
+import {RemindButton} from './remind-button';
+
+interface CollectionRowProps {
+  collection: Collection;
+  onOpen(): void;
+  onAddNote(): void;
+}
+
+export function CollectionRow({collection, onOpen, onAddNote}: CollectionRowProps) {
+  const {t} = useTranslation();
+  const {retailerId, shopName, phone, owed, overdue, ageing} = collection;
+  const [unsent] = useUnsentNotes(retailerId);
+  const {note, nextDate} = unsent?.input ?? collection;
+  return (
+    <Row
+      initials={shopName}
+      title={shopName}
+      subtitle={t('collections.owedInAll', {amount: formatRupees(owed)})}
+      {...(overdue > 0 && {
+        value: formatRupees(overdue),
+        status: {label: t('ledger.states.overdue'), tone: 'danger'},
+      })}
+      onPress={onOpen}>
+      <AgeingBar ageing={ageing} />
+      {!!note && !!nextDate && (
+        <View className="border-l-2 border-accent pl-3">
+          <Note note={note} nextDate={nextDate} state={unsent?.state} numberOfLines={2} />
+        </View>
+      )}
+      <View className="flex-row flex-wrap items-center gap-2">
+        {!!phone && (
+          <IconButton
+            icon="phone-outline"
+            label={t('collections.callNamed', {shopName})}
+            onPress={() => Linking.openURL(`tel:${phone}`).catch(toast.failure)}
+          />
+        )}
+        {owed > 0 && <RemindButton retailerId={retailerId} shopName={shopName} />}
+        <Button
+          variant="tint"
+          className="grow"
+          label={t('collections.addNote')}
+          aria-label={t('collections.addNoteNamed', {shopName})}
+          onPress={onAddNote}
+        />
+      </View>
+    </Row>
+  );
+}

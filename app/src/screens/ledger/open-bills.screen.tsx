@@ -1,0 +1,84 @@
+import {formatRupees, type OpenItem} from '@brakeline/contract';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Notice, PagedList, Row, Text} from '../../components';
+import {BalanceCard} from '../../components/dues-card';
+import {entryName} from '../../components/entry-name';
+import {usePaged} from '../../hooks/use-paged';
+import {useUser} from '../../hooks/use-session';
+import {ledgerApi} from '../../services/ledger.api';
+import {formatDay} from '../../utils/dates';
+import type {ScreenProps} from '../../utils/screen-props';
+import {entryLooks} from './components/ledger-row';
+import {QueuedPayments} from './components/queued-payments';
+import {RecordPaymentSheet} from './components/record-payment-sheet';
+
+function OpenItemRow({item, onPay}: {item: OpenItem; onPay(): void}) {
+  const {t} = useTranslation();
+  const {type, date, dueDate, debit, open, daysLate} = item;
+  const days = t('ledger.datedDue', {day: formatDay(date), due: formatDay(dueDate)});
+  return (
+    <Row
+      {...entryLooks[type]}
+      title={entryName(t, item)}
+      subtitle={
+        open < debit ? `${days}\n${t('ledger.leftOf', {amount: formatRupees(debit)})}` : days
+      }
+      value={formatRupees(open)}
+      status={
+        daysLate > 0
+          ? {
+              label: t('ledger.daysLate', {count: daysLate}),
+              tone: daysLate > 30 ? 'danger' : 'warning',
+            }
+          : {label: t('ledger.ageing.notDue'), tone: 'accent'}
+      }
+      onPress={type === 'bill' ? onPay : undefined}
+    />
+  );
+}
+
+export function OpenBillsScreen({route}: ScreenProps<'OpenBills'>) {
+  const {retailerId} = route.params;
+  const {t} = useTranslation();
+  const own = useUser().id === retailerId;
+  const {firstPage: ledger} = usePaged(ledgerApi.list, {retailerId});
+  const openItems = usePaged(ledgerApi.openItems, {retailerId});
+  const [paying, setPaying] = useState<OpenItem>();
+  const pending = (ledger?.uncredited ?? [])
+    .filter(({status}) => status === 'pending_verification')
+    .reduce((sum, {amount}) => sum + amount, 0);
+  return (
+    <>
+      <PagedList
+        list={openItems}
+        keyOf={({id}) => id}
+        renderItem={item => <OpenItemRow item={item} onPay={() => setPaying(item)} />}
+        header={
+          <>
+            {ledger && <BalanceCard ledger={ledger} named={!own} />}
+            {pending > 0 && (
+              <Notice message={t('ledger.pendingNotCounted', {amount: formatRupees(pending)})} />
+            )}
+            <QueuedPayments retailerId={retailerId} arrived={ledger?.uncredited} />
+            {!!openItems.items?.length && <Text variant="caption">{t('ledger.chooseToPay')}</Text>}
+          </>
+        }
+        empty={{
+          icon: 'check-all',
+          tone: 'success',
+          title: t('ledger.noneOpen'),
+          message: t('ledger.noneOpenHint'),
+        }}
+      />
+      {paying && (
+        <RecordPaymentSheet
+          retailerId={retailerId}
+          shopName={own ? undefined : ledger?.shopName}
+          bill={paying}
+          onClose={() => setPaying(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+export interface Shop {
+  retailerId: string;
+  /** Left out where retailers act for themselves. */
+  shopName?: string;
+}
+
+export interface ShopSheetProps extends Shop {
+  onClose(): void;
+}
