@@ -743,6 +743,7 @@ CREATE POLICY "admin_select" ON "scans" AS PERMISSIVE FOR SELECT TO "brakeline_a
 CREATE POLICY "mechanic_select" ON "scans" AS PERMISSIVE FOR SELECT TO "brakeline_mechanic" USING ("scans"."mechanic_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
 CREATE POLICY "system_select" ON "scans" AS PERMISSIVE FOR SELECT TO "brakeline_system" USING (true);--> statement-breakpoint
 CREATE POLICY "system_insert" ON "scans" AS PERMISSIVE FOR INSERT TO "brakeline_system" WITH CHECK (true);--> statement-breakpoint
+CREATE POLICY "system_update" ON "scans" AS PERMISSIVE FOR UPDATE TO "brakeline_system" USING ("scans"."batch_id" is null);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "daily_totals" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "ranking_blocks" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "summary_progress" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint

@@ -97,8 +97,6 @@ export const scans = {
     list: {
       title: ['Scans', 'स्कैन'],
       search: ['Whole code on a pack', 'पैक का पूरा कोड'],
-      allRegions: ['All regions', 'सभी क्षेत्र'],
-      batch: ['Scans of batch {{number}}', 'बैच {{number}} के स्कैन'],
       reported: ['With a complaint', 'शिकायत वाले'],
       empty: ['No such scans', 'ऐसा कोई स्कैन नहीं'],
       emptyHint: ['Change the filters to see more.', 'और देखने के लिए फ़िल्टर बदलें।'],

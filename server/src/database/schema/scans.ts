@@ -117,6 +117,8 @@ export const scans = pgTable(
     ...allow({
       select: {admin: anyRow, mechanic: isMe(table.mechanicId), system: anyRow},
       insert: {system: anyRow},
+      // For erasure: text that is no pack code may be someone's payment address.
+      update: {system: {rows: sql`${table.batchId} is null`, columns: [table.code]}},
     }),
   ],
 );

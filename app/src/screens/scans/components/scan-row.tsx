@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import {Row, type RowProps} from '../../../components';
+import {formatInstant} from '../../../utils/dates';
+import {looks, type ScanState, showCode} from '../scan-state';
+
+interface ScanRowProps extends Pick<RowProps, 'onPress' | 'children'> {
+  code: string;
+  scannedAt: string | number;
+  state: ScanState;
+  /** Who scanned it, in an admin's list. */
+  by?: string;
+}
+
+export function ScanRow({code, scannedAt, state: {name, scan}, by, ...row}: ScanRowProps) {
+  const {t} = useTranslation();
+  const {tone, icon} = looks[name];
+  return (
+    <Row
+      icon={icon}
+      tone={tone}
+      overline={scan?.product?.partNumber}
+      title={by ?? scan?.product?.name ?? showCode(code)}
+      subtitle={formatInstant(scannedAt)}
+      value={scan?.points ? t('scans.points', {count: scan.points}) : undefined}
+      status={{label: t(`scans.states.${name}`), tone}}
+      {...row}
+    />
+  );
+}

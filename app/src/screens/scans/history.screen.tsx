@@ -1,0 +1,54 @@
+import type {ScanFilters} from '@brakeline/contract';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SearchBar} from '../../components';
+import type {OutboxItem} from '../../features/outbox.slice';
+import {useOutboxItems} from '../../hooks/use-outbox';
+import {useDebounced} from '../../utils/use-debounced';
+import {CheckedNotice} from './components/checked-notice';
+import {SendTomorrowButton} from './components/next-steps';
+import {OwnScans} from './components/own-scans';
+import {ResultChips} from './components/result-chips';
+import {ScanRow} from './components/scan-row';
+import {stateOfQueued} from './scan-state';
+
+function Queue({items}: {items: OutboxItem<'scan'>[]}) {
+  const navigation = useNavigation();
+  const unsent = items.filter(({state}) => state !== 'sent').reverse();
+  return (
+    <>
+      <CheckedNotice />
+      {unsent.some(item => stateOfQueued(item).name === 'limit') && <SendTomorrowButton />}
+      {unsent.map(item => (
+        <ScanRow
+          key={item.clientId}
+          code={item.input.code}
+          scannedAt={item.queuedAt}
+          state={stateOfQueued(item)}
+          onPress={() => navigation.navigate('Outbox')}
+        />
+      ))}
+    </>
+  );
+}
+
+export function HistoryScreen() {
+  const {t} = useTranslation();
+  const queue = useOutboxItems('scan');
+  const [typed, setTyped] = useState('');
+  const [result, setResult] = useState<ScanFilters['result']>();
+  const q = useDebounced(typed.trim()) || undefined;
+  return (
+    <OwnScans
+      filters={{q, result}}
+      toolbar={
+        <>
+          <SearchBar value={typed} onChange={setTyped} placeholder={t('scans.history.search')} />
+          <ResultChips value={result} onChange={setResult} />
+        </>
+      }
+      header={queue.length > 0 && !q && !result && <Queue items={queue} />}
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import type {ListedScan} from '@brakeline/contract';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Chip,
+  ChipBar,
+  DateRangeFilter,
+  PagedList,
+  PickerFilter,
+  Row,
+  SearchBar,
+} from '../../components';
+import {useRegionFilter} from '../../hooks/use-region-filter';
+import {usePaged} from '../../hooks/use-paged';
+import {useRead} from '../../hooks/use-read';
+import {batchesApi} from '../../services/batches.api';
+import {scansApi} from '../../services/scans.api';
+import type {ScreenProps} from '../../utils/screen-props';
+import {useDebounced} from '../../utils/use-debounced';
+import {ResultChips} from './components/result-chips';
+import {ScanRow} from './components/scan-row';
+import {ScanSheet} from './components/scan-sheet';
+import {showCode, verdictOf} from './scan-state';
+
+const stateAtTheTime = (scan: ListedScan) => ({name: verdictOf(scan), scan});
+
+function BatchLink({id}: {id: string}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {data: batch} = useRead(batchesApi.get, {id});
+  if (!batch) return null;
+  return (
+    <Row
+      icon="qrcode"
+      title={t('batches.numbered', {number: batch.number})}
+      subtitle={`${batch.productName} · ${batch.partNumber}`}
+      onPress={() => navigation.navigate('BatchDetail', {id})}
+    />
+  );
+}
+
+export function ScanListScreen({route}: ScreenProps<'ScanList'>) {
+  const {t} = useTranslation();
+  const {code = '', ...given} = route.params ?? {};
+  const [filters, setFilters] = useState(given);
+  const [typed, setTyped] = useState(showCode(code));
+  const [opened, setOpened] = useState<ListedScan>();
+  const q = useDebounced(typed.trim()) || undefined;
+  const list = usePaged(scansApi.list, {...filters, q});
+
+  const change = (changes: typeof filters) => setFilters({...filters, ...changes});
+  const regionFilter = useRegionFilter(filters.regionId, regionId => change({regionId}));
+
+  const toolbar = (
+    <>
+      <SearchBar value={typed} onChange={setTyped} placeholder={t('scans.list.search')} />
+      <ChipBar>
+        <DateRangeFilter clearable value={filters} onChange={change} />
+        <PickerFilter {...regionFilter} />
+        <Chip
+          role="checkbox"
+          label={t('scans.list.reported')}
+          selected={filters.reported}
+          onPress={() => change({reported: !filters.reported})}
+        />
+      </ChipBar>
+      <ResultChips value={filters.result} onChange={result => change({result})} />
+    </>
+  );
+
+  return (
+    <>
+      <PagedList
+        list={list}
+        toolbar={toolbar}
+        header={filters.batchId && <BatchLink id={filters.batchId} />}
+        keyOf={scan => scan.id}
+        renderItem={scan => (
+          <ScanRow
+            {...scan}
+            state={stateAtTheTime(scan)}
+            by={`${scan.mechanicName} · ${scan.regionName}`}
+            onPress={() => setOpened(scan)}
+          />
+        )}
+        filterKey={JSON.stringify([filters, q])}
+        empty={{
+          icon: 'qrcode-scan',
+          title: t('scans.list.empty'),
+          message: t('scans.list.emptyHint'),
+        }}
+      />
+      {opened && (
+        <ScanSheet
+          scan={opened}
+          state={stateAtTheTime(opened)}
+          details={[
+            {label: t('scans.fields.mechanic'), value: opened.mechanicName},
+            {label: t('scans.fields.region'), value: opened.regionName},
+          ]}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </>
+  );
+}
