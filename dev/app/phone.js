@@ -1,0 +1,7 @@
+import {NativeModules} from 'react-native';
+import {startOnPhone} from '../../app/src/start-on-phone';
+
+// The dev server runs on the computer that served this script, by whatever name the phone knows it.
+const {hostname} = new URL(NativeModules.SourceCode.getConstants().scriptURL);
+
+startOnPhone({apiUrl: `http://${hostname}:3000`});
