@@ -64,8 +64,10 @@ export function createSession(device: DataDevice, client: Client, store: AppStor
       };
     },
 
+    /** Resolves to whether the server answered. */
     async refreshProfile() {
-      await store.dispatch(profileApi.get.initiate({}, {subscribe: false, forceRefetch: true}));
+      const read = profileApi.get.initiate({}, {subscribe: false, forceRefetch: true});
+      return (await store.dispatch(read)).isSuccess;
     },
 
     async sendLanguage() {

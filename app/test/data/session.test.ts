@@ -130,3 +130,9 @@ it("saves a language chosen offline to the profile, and takes the next user's fr
   await phone.signIn(api.addUser({language: 'en'}));
   expect(phone.state.preferences.language).toBe('en');
 });
+
+it('says whether a profile refresh reached the server', async () => {
+  expect(await phone.data.session.refreshProfile()).toBe(true);
+  api.offline = true;
+  expect(await phone.data.session.refreshProfile()).toBe(false);
+});
