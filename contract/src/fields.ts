@@ -16,13 +16,13 @@ export const instant = z.iso
   .datetime({offset: true, ...failsWith('date_invalid')})
   .refine(value => value >= '1969' && value < '2200', failsWith('date_invalid'));
 
-/** Text that may be empty. PostgreSQL cannot store a NUL. */
+/** Text that may be empty. PostgreSQL can store neither a NUL nor half of a character. */
 export const freeText = (maxLength: number) =>
   z
     .string()
     .trim()
     .max(maxLength)
-    .refine(value => !value.includes('\0'), failsWith('invalid'));
+    .refine(value => !/[\0\ud800-\udfff]/u.test(value), failsWith('invalid'));
 
 export const text = (maxLength: number) => freeText(maxLength).min(1);
 

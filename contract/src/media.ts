@@ -25,7 +25,7 @@ export const mediaRoutes = defineRoutes({
 });
 
 export const mediaErrors = defineErrors({
-  file_missing: [400, 'Send the file as the multipart field "file".'],
+  file_missing: [400, 'The file is missing. Add it again, or send without it.'],
   not_an_image: [422, 'That file is not a photo. Use a JPEG, PNG or WebP picture.'],
   too_many_pixels: [413, 'That photo is too large. The limit is {{megapixels}} megapixels.'],
   upload_not_yours: [422, 'That file is not one of your uploads. Add it again.'],

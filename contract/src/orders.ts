@@ -20,6 +20,7 @@ import {roles} from './users.ts';
 
 const order = z.object({
   id: stored.id,
+  clientId: stored.id,
   number: z.number(),
   retailerId: stored.id,
   shopName: z.string(),

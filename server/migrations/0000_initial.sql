@@ -294,6 +294,7 @@ CREATE TABLE "order_lines" (
 ALTER TABLE "order_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "orders" (
 	"id" uuid PRIMARY KEY NOT NULL,
+	"client_id" uuid NOT NULL,
 	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "orders_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
 	"retailer_id" uuid NOT NULL,
 	"salesman_id" uuid NOT NULL,

@@ -24,6 +24,7 @@ export const orders = pgTable(
   'orders',
   {
     id: uuid().primaryKey(),
+    clientId: uuid().notNull(),
     number: integer().generatedAlwaysAsIdentity({startWith: 1001}),
     retailerId: userRef().notNull(),
     salesmanId: userRef().notNull(),

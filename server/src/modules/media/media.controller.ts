@@ -1,5 +1,5 @@
 import {type MediaRequest, mediaRoutes} from '@brakeline/contract';
-import {Controller} from '@nestjs/common';
+import {Controller, Header} from '@nestjs/common';
 import type {Caller} from '../../platform/actor.ts';
 import {
   AllowEveryRole,
@@ -22,6 +22,8 @@ export class MediaController {
 
   @Serves(mediaRoutes.open)
   @AllowEveryRole()
+  @Header('cache-control', 'private, max-age=300')
+  @Header('vary', 'authorization')
   open(@CurrentCaller() caller: Caller, @Input() request: MediaRequest) {
     return this.media.open(caller, request);
   }

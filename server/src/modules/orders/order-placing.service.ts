@@ -29,7 +29,11 @@ export class OrderPlacingService {
     return placed ?? found(await findOrder(actor.tx, {id}));
   }
 
-  private async create(actor: Actor, id: string, {retailerId, lines}: NewOrder): Promise<Order> {
+  private async create(
+    actor: Actor,
+    id: string,
+    {clientId, retailerId, lines}: NewOrder,
+  ): Promise<Order> {
     const {tx} = actor;
     const retailer = await retailerFor(actor, retailerId);
     if (retailer.status !== 'active') throw new Refusal('retailer_inactive');
@@ -43,6 +47,7 @@ export class OrderPlacingService {
     const [, , , stored] = await Promise.all([
       insertOrder(tx, {
         id,
+        clientId,
         retailerId: retailer.id,
         salesmanId: salesman.id,
         bookedBy: actor.id,

@@ -42,7 +42,7 @@ export function sendError(error: unknown, reply: FastifyReply): void {
   if (details && 'retryAfter' in details) reply.header('retry-after', details.retryAfter);
   reply
     .status(status)
-    .type('application/json')
+    .headers({'content-type': 'application/json', 'cache-control': 'no-store'})
     .send({code, message, details} satisfies ErrorBody);
 }
 

@@ -27,5 +27,5 @@ export async function readUpload(request: FastifyRequest, maxBytes: number): Pro
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)
       throw tooLarge(maxBytes);
   }
-  throw new Refusal('file_missing');
+  throw invalidInput([{field: 'file', code: 'required'}]);
 }

@@ -1,0 +1,71 @@
+import {regionRoutes, type Region} from '@brakeline/contract';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActionRow, AddButton, FormSheet, PagedList, SearchBar} from '../../components';
+import {usePaged} from '../../hooks/use-paged';
+import {useWrite} from '../../hooks/use-write';
+import {regionsApi} from '../../services/catalogue.api';
+import {useDebounced} from '../../utils/use-debounced';
+import {editableRow} from './editable-row';
+
+export function RegionsScreen() {
+  const {t} = useTranslation();
+  const [typed, setTyped] = useState('');
+  const q = useDebounced(typed.trim());
+  const regions = usePaged(regionsApi.list, {q});
+  const [create] = useWrite(regionsApi.create);
+  const [update] = useWrite(regionsApi.update);
+  const [editing, setEditing] = useState<Region | 'new'>();
+
+  const form = {
+    icon: 'map-marker-outline',
+    fields: [{name: 'name', kind: 'text', label: t('manage.regions.name')}],
+    errorFields: {region_name_in_use: 'name'},
+    onClose: () => setEditing(undefined),
+  } as const;
+
+  return (
+    <>
+      <PagedList
+        list={regions}
+        keyOf={region => region.id}
+        renderItem={region => (
+          <ActionRow
+            icon="map-marker-outline"
+            title={region.name}
+            {...editableRow(region, {onEdit: setEditing, update})}
+          />
+        )}
+        toolbar={
+          <SearchBar value={typed} onChange={setTyped} placeholder={t('manage.regions.search')} />
+        }
+        searching={!!q}
+        filterKey={q}
+        empty={{
+          icon: 'map-marker-outline',
+          title: t('manage.regions.empty'),
+          message: t('manage.regions.emptyHint'),
+        }}
+        floating={<AddButton label={t('manage.regions.add')} onPress={() => setEditing('new')} />}
+      />
+      {editing === 'new' && (
+        <FormSheet
+          {...form}
+          title={t('manage.regions.add')}
+          schema={regionRoutes.create.input}
+          onSubmit={create}
+        />
+      )}
+      {editing && editing !== 'new' && (
+        <FormSheet
+          {...form}
+          title={t('manage.regions.edit')}
+          schema={regionRoutes.update.input}
+          fixed={{id: editing.id}}
+          initial={editing}
+          onSubmit={update}
+        />
+      )}
+    </>
+  );
+}

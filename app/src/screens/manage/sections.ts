@@ -1,0 +1,31 @@
+/** Each link is a screen, its label and its icon. */
+export const sections = [
+  {
+    title: 'manage.sections.trade',
+    tone: 'accent',
+    links: [
+      ['OrderList', 'orders.title', 'truck-outline'],
+      ['PaymentList', 'payments.title', 'cash-multiple'],
+      ['Dues', 'collections.dues', 'cash-clock'],
+    ],
+  },
+  {
+    title: 'manage.sections.catalogue',
+    tone: 'info',
+    links: [
+      ['Products', 'manage.products.title', 'disc'],
+      ['Regions', 'manage.regions.title', 'map-marker-outline'],
+    ],
+  },
+  {
+    title: 'manage.sections.loyalty',
+    tone: 'violet',
+    links: [
+      ['Batches', 'batches.title', 'qrcode'],
+      ['ScanList', 'scans.list.title', 'qrcode-scan'],
+      ['CounterfeitWatch', 'batches.watch.title', 'shield-search'],
+      ['RewardRules', 'rewards.rules.title', 'star-cog-outline'],
+      ['Incentives', 'rewards.incentives.title', 'gift-outline'],
+    ],
+  },
+] as const;

@@ -1,0 +1,99 @@
+import {formatRupees, orderStatuses, type Order, type OrderFilters} from '@brakeline/contract';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  ChipBar,
+  DateRangeFilter,
+  FilterChips,
+  PagedList,
+  PickerFilter,
+  Row,
+  SearchBar,
+} from '../../components';
+import {useRegionFilter} from '../../hooks/use-region-filter';
+import {usePaged} from '../../hooks/use-paged';
+import {useUser} from '../../hooks/use-session';
+import {ordersApi} from '../../services/orders.api';
+import {formatDay} from '../../utils/dates';
+import type {ScreenProps} from '../../utils/screen-props';
+import {useDebounced} from '../../utils/use-debounced';
+import {UnsentOrders} from './components/unsent-orders';
+import {statusChip, statusLooks} from './order-status';
+
+function OrderRow({order}: {order: Order}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const name = t('orders.numbered', {number: order.number});
+  const day = formatDay(order.createdAt);
+  return (
+    <Row
+      {...statusLooks[order.status]}
+      {...(useUser().role === 'retailer'
+        ? {title: name, subtitle: day}
+        : {title: order.shopName, subtitle: `${name} · ${day}`})}
+      value={formatRupees(order.total)}
+      status={statusChip(order.status)}
+      onPress={() => navigation.navigate('OrderDetail', {id: order.id})}
+    />
+  );
+}
+
+function ReportFilters({
+  filters,
+  onChange,
+}: {
+  filters: OrderFilters;
+  onChange(changes: OrderFilters): void;
+}) {
+  const regionFilter = useRegionFilter(filters.regionId, regionId => onChange({regionId}));
+  return (
+    <ChipBar>
+      <DateRangeFilter clearable value={filters} onChange={onChange} />
+      <PickerFilter {...regionFilter} />
+    </ChipBar>
+  );
+}
+
+export function OrdersScreen({route}: ScreenProps<'OrderList'>) {
+  const {t} = useTranslation();
+  const {role} = useUser();
+  const [typed, setTyped] = useState('');
+  const [chosen, setChosen] = useState(route.params ?? {});
+  const choose = (changes: OrderFilters) => setChosen({...chosen, ...changes});
+  const filters = {...chosen, q: useDebounced(typed.trim())};
+  const orders = usePaged(ordersApi.list, filters);
+  const statuses = new Set([undefined, route.params?.status, ...orderStatuses]);
+  const narrowed = !!(filters.q || filters.status);
+
+  return (
+    <PagedList
+      list={orders}
+      keyOf={order => order.id}
+      renderItem={order => <OrderRow order={order} />}
+      toolbar={
+        <>
+          <SearchBar
+            value={typed}
+            onChange={setTyped}
+            placeholder={t(role === 'retailer' ? 'orders.searchOwn' : 'orders.search')}
+          />
+          <FilterChips
+            label={t('orders.status')}
+            options={Array.from(statuses, value => ({
+              value,
+              label: t(value ? `orders.statuses.${value}` : 'common.all'),
+            }))}
+            value={filters.status}
+            onChange={status => choose({status})}
+          />
+          {role === 'admin' && <ReportFilters filters={filters} onChange={choose} />}
+        </>
+      }
+      header={!narrowed && <UnsentOrders retailerId={filters.retailerId} arrived={orders.items} />}
+      searching={!!filters.q}
+      filterKey={JSON.stringify(filters)}
+      empty={{icon: 'truck-outline', title: t('orders.empty'), message: t('orders.emptyHint')}}
+    />
+  );
+}
