@@ -15,11 +15,21 @@ test('of personal fields a row keeps the names, never the values', async () => {
     shopName: 'Grant Road Spares',
   });
   await company.admin.patch(`/users/${id}`, {name: 'Farida Mistry', phone: '9787654321'});
+  await company.admin.post('/credit-notes', {
+    retailerId: id,
+    amount: '50',
+    reason: 'Promised to Farida',
+    reference: '9712345678',
+  });
 
-  const stored = await company.sql('select * from audit_entries where record_id = $1', [id]);
-  expect(stored).toHaveLength(2);
+  const stored = await company.sql(
+    'select * from audit_entries where $1 in (record_id, owner_id)',
+    [id],
+  );
+  expect(stored).toHaveLength(3);
   expect(JSON.stringify(stored)).not.toMatch(/farida|9712345678|9787654321|lamington/i);
-  const [edit, creation] = await trail({recordId: id});
+  const [credit, edit, creation] = await trail({recordId: id});
+  expect(changesOf(credit)).toMatchObject({amount: ['50.00'], reason: null, reference: null});
   expect(changesOf(edit)).toEqual({name: null, phone: null});
   expect(creation).toMatchObject({
     action: 'create',

@@ -5,9 +5,16 @@ import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
 import {insertAuditEntry} from './audit.queries.ts';
 
-/** Any other text of an account counts as personal, even a reason, which may quote the rest. */
-const IMPERSONAL_TEXTS = ['role', 'status', 'regionId', 'assignedSalesmanId', 'shopName', 'taxId'];
 const BOOKKEEPING_FIELDS = ['id', 'clientId'];
+/** Any other text of an account is personal. */
+const IMPERSONAL_TEXTS = ['role', 'status', 'regionId', 'assignedSalesmanId', 'shopName', 'taxId'];
+/** These may quote a person's details, whatever the record. */
+const FREE_TEXTS = ['reason', 'reference'];
+
+const isPersonal = (recordType: AuditRecordType, [field, value]: [string, unknown]) =>
+  typeof value === 'string' &&
+  value !== '' &&
+  (recordType === 'user' ? !IMPERSONAL_TEXTS.includes(field) : FREE_TEXTS.includes(field));
 
 @Injectable()
 export class AuditService {
@@ -22,19 +29,18 @@ export class AuditService {
     values: object = {},
   ): Promise<void> {
     if (actor.role !== 'admin') return;
-    const isPersonal = ([field, value]: [string, unknown]) =>
-      recordType === 'user' && typeof value === 'string' && !IMPERSONAL_TEXTS.includes(field);
     const given = Object.entries(values).filter(
       ([field, value]) => value !== undefined && !BOOKKEEPING_FIELDS.includes(field),
     );
+    const personal = given.filter(change => isPersonal(recordType, change));
     await insertAuditEntry(actor.tx, {
       id: newId(),
       actorId: actor.id,
       action,
       recordType,
       recordId,
-      changes: Object.fromEntries(given.filter(change => !isPersonal(change))),
-      personalFields: given.filter(isPersonal).map(([field]) => field),
+      changes: Object.fromEntries(given.filter(change => !personal.includes(change))),
+      personalFields: personal.map(([field]) => field),
       createdAt: this.clock.now(),
     });
   }
