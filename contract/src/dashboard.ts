@@ -63,7 +63,9 @@ const needs = z.object({
     }),
   ),
   /** The code that the most mechanics have scanned lately. */
-  copiedCode: z.object({partNumber: z.string(), mechanics: z.number()}).nullable(),
+  copiedCode: z
+    .object({code: z.string(), partNumber: z.string(), mechanics: z.number()})
+    .nullable(),
   longOverdue: z.object({amount: money, retailers: z.number()}),
   deletionRequests: z.number(),
 });

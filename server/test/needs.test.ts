@@ -26,7 +26,7 @@ test('waiting orders, a copied code and dues over 60 days late need the admin of
       {status: 'placed', count: 2, oldestPlacedOn: dayFromToday(-3)},
       {status: 'confirmed', count: 1, oldestPlacedOn: dayFromToday()},
     ],
-    copiedCode: {partNumber: part.partNumber, mechanics: 3},
+    copiedCode: {code: codes[0].replaceAll('-', ''), partNumber: part.partNumber, mechanics: 3},
     longOverdue: {amount: '1600.00', retailers: 1},
     deletionRequests: 0,
   });

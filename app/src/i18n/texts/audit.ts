@@ -8,7 +8,6 @@ export const audit = {
     changedBy: ['Changed by', 'किसने बदला'],
     anyAdmin: ['Any admin', 'कोई भी एडमिन'],
     type: ['Type of record', 'रिकॉर्ड का प्रकार'],
-    anyType: ['Any type', 'कोई भी प्रकार'],
     empty: ['No changes found', 'कोई बदलाव नहीं मिला'],
     emptyHint: [
       'What admins change in money, points, prices, rules and accounts is listed here.',
@@ -16,7 +15,7 @@ export const audit = {
     ],
     wholeCompany: ['Whole company', 'पूरी कंपनी'],
     none: ['None', 'कोई नहीं'],
-    unshown: ['Details set', 'भरी गई जानकारी'],
+    unshown: ['Filled in', 'भरी गई जानकारी'],
     actions: {
       create: ['Added', 'जोड़ा'],
       update: ['Changed', 'बदला'],

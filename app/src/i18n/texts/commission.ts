@@ -35,7 +35,7 @@ export const commission = {
       ],
       done: ['Marked as paid', 'चुकाया दर्ज हो गया'],
       owedTo: ['Not yet paid to {{name}}', '{{name}} को देना बाकी'],
-      entries_one: ['In 1 entry below', 'नीचे की {{count}} एंट्री में'],
+      entries_one: ['In {{count}} entry below', 'नीचे की {{count}} एंट्री में'],
       entries_other: ['In {{count, grouped}} entries below', 'नीचे की {{count, grouped}} एंट्री में'],
       chooseSalesman: [
         'Choose a salesman to mark all of his as paid at once.',
@@ -73,7 +73,7 @@ export const commission = {
       salesmen: ['Salesmen', 'सेल्समैन'],
       rate: ['Rate', 'दर'],
       hint: [
-        'Of the order total before GST, for deliveries from now on.',
+        'A share of the order total before GST. It applies to deliveries from now on.',
         'GST से पहले की ऑर्डर रकम पर, अब से होने वाली डिलीवरी के लिए।',
       ],
       withdraw: ['Use the company rate', 'कंपनी की दर लागू करें'],
