@@ -98,8 +98,9 @@ export const orderHistory = pgTable(
   table => [
     primaryKey({name: 'order_history_pkey', columns: [table.orderId, table.status]}),
     ...allow({
-      select: withOrder(table.orderId),
+      select: {...withOrder(table.orderId), system: anyRow},
       insert: buyers(sql`${canRead('orders', table.orderId)} and ${isMe(table.byUser)}`),
+      update: {system: {rows: anyRow, columns: [table.reason]}},
     }),
   ],
 );
@@ -112,5 +113,10 @@ export const dispatches = pgTable(
     trackingNo: text().notNull(),
     dispatchedAt: instant().notNull(),
   },
-  table => allow({select: withOrder(table.orderId), insert: {admin: anyRow}}),
+  table =>
+    allow({
+      select: {...withOrder(table.orderId), system: anyRow},
+      insert: {admin: anyRow},
+      update: {system: {rows: anyRow, columns: [table.carrier, table.trackingNo]}},
+    }),
 );
