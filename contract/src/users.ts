@@ -175,7 +175,10 @@ export const userRoutes = defineRoutes({
 });
 
 export const userErrors = defineErrors({
-  phone_in_use: [409, 'Another account already uses this phone number.'],
+  phone_in_use: [
+    409,
+    'Another account already uses this phone number. Check it; an admin can look that account up.',
+  ],
   email_in_use: [409, 'Another account already uses this e-mail address.'],
   region_required: [422, 'Choose a region. Only admins need none.'],
   salesman_invalid: [422, 'Only a retailer has a salesman, who must be an active salesman.'],

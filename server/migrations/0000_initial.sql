@@ -688,13 +688,17 @@ CREATE POLICY "system_insert" ON "notifications" AS PERMISSIVE FOR INSERT TO "br
 CREATE POLICY "admin_select" ON "dispatches" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "salesman_select" ON "dispatches" AS PERMISSIVE FOR SELECT TO "brakeline_salesman" USING ((select true from orders parent where parent.id = "dispatches"."order_id"));--> statement-breakpoint
 CREATE POLICY "retailer_select" ON "dispatches" AS PERMISSIVE FOR SELECT TO "brakeline_retailer" USING ((select true from orders parent where parent.id = "dispatches"."order_id"));--> statement-breakpoint
+CREATE POLICY "system_select" ON "dispatches" AS PERMISSIVE FOR SELECT TO "brakeline_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "dispatches" AS PERMISSIVE FOR INSERT TO "brakeline_admin" WITH CHECK (true);--> statement-breakpoint
+CREATE POLICY "system_update" ON "dispatches" AS PERMISSIVE FOR UPDATE TO "brakeline_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "order_history" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "salesman_select" ON "order_history" AS PERMISSIVE FOR SELECT TO "brakeline_salesman" USING ((select true from orders parent where parent.id = "order_history"."order_id"));--> statement-breakpoint
 CREATE POLICY "retailer_select" ON "order_history" AS PERMISSIVE FOR SELECT TO "brakeline_retailer" USING ((select true from orders parent where parent.id = "order_history"."order_id"));--> statement-breakpoint
+CREATE POLICY "system_select" ON "order_history" AS PERMISSIVE FOR SELECT TO "brakeline_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "order_history" AS PERMISSIVE FOR INSERT TO "brakeline_admin" WITH CHECK (true);--> statement-breakpoint
 CREATE POLICY "salesman_insert" ON "order_history" AS PERMISSIVE FOR INSERT TO "brakeline_salesman" WITH CHECK ((select true from orders parent where parent.id = "order_history"."order_id") and "order_history"."by_user" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
 CREATE POLICY "retailer_insert" ON "order_history" AS PERMISSIVE FOR INSERT TO "brakeline_retailer" WITH CHECK ((select true from orders parent where parent.id = "order_history"."order_id") and "order_history"."by_user" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
+CREATE POLICY "system_update" ON "order_history" AS PERMISSIVE FOR UPDATE TO "brakeline_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "order_lines" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "salesman_select" ON "order_lines" AS PERMISSIVE FOR SELECT TO "brakeline_salesman" USING ((select true from orders parent where parent.id = "order_lines"."order_id"));--> statement-breakpoint
 CREATE POLICY "retailer_select" ON "order_lines" AS PERMISSIVE FOR SELECT TO "brakeline_retailer" USING ((select true from orders parent where parent.id = "order_lines"."order_id"));--> statement-breakpoint

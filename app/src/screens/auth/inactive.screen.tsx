@@ -2,7 +2,9 @@ import {formatPhone} from '@brakeline/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ButtonPair, Notice, Row, Text, toast} from '../../components';
+import {DeletionOffer} from '../../components/accounts/deletion-offer';
 import {useConfirmedSignOut} from '../../hooks/use-confirmed-sign-out';
+import {useDeletionOffer} from '../../hooks/use-deletion-offer';
 import {useSession, useUser} from '../../hooks/use-session';
 import {formatTime} from '../../utils/dates';
 import {AuthHeading, AuthPage} from './components/auth-page';
@@ -17,6 +19,7 @@ export function InactiveScreen({status}: {status: keyof typeof looks}) {
   const {name, shopName, phone, statusReason} = useUser();
   const {refreshProfile} = useSession();
   const signOut = useConfirmedSignOut();
+  const deletion = useDeletionOffer();
   const [checking, setChecking] = useState(false);
   const [checkedAt, setCheckedAt] = useState<number>();
 
@@ -46,6 +49,7 @@ export function InactiveScreen({status}: {status: keyof typeof looks}) {
           {t('auth.noChange', {time: formatTime(checkedAt)})}
         </Text>
       )}
+      <DeletionOffer {...deletion} />
     </AuthPage>
   );
 }

@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
+import {Button} from '../button';
+import {toast} from '../toast';
+
+export function CallButton({phone, className}: {phone: string | null; className?: string}) {
+  const {t} = useTranslation();
+  if (!phone) return null;
+  return (
+    <Button
+      variant="outline"
+      icon="phone-outline"
+      className={className}
+      label={t('retailers.call')}
+      onPress={() => Linking.openURL(`tel:${phone}`).catch(toast.failure)}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import type {Applicant} from '@brakeline/contract';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Notice, PagedList, Row} from '../../../components';
+import {AccountDecision} from '../../../components/accounts/account-decision';
+import {AccountDetails} from '../../../components/accounts/account-details';
+import {usePaged} from '../../../hooks/use-paged';
+import {useWrite} from '../../../hooks/use-write';
+import {usersApi} from '../../../services/users.api';
+import {useWide} from '../../../theme';
+import {formatDay} from '../../../utils/dates';
+
+function ApplicantRow({applicant}: {applicant: Applicant}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [decide] = useWrite(usersApi.decide);
+  const {id, name, shopName, assignedSalesmanName, sameTaxIdAs, createdAt} = applicant;
+  return (
+    <Row
+      initials={shopName ?? name}
+      title={shopName ?? name}
+      subtitle={`${name} · ${formatDay(createdAt)}`}
+      onPress={() => navigation.navigate('UserDetail', {id})}>
+      <AccountDetails
+        account={applicant}
+        more={[{label: t('common.roles.salesman'), value: assignedSalesmanName}]}
+      />
+      {sameTaxIdAs.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('users.approvals.sameTaxId', {shops: sameTaxIdAs.join(', ')})}
+        />
+      )}
+      <AccountDecision id={id} onDecide={decide} />
+    </Row>
+  );
+}
+
+export function AccountApprovals() {
+  const {t} = useTranslation();
+  const applicants = usePaged(usersApi.awaiting, {});
+  const columns = useWide() ? 2 : 1;
+  return (
+    <PagedList
+      list={applicants}
+      columns={columns}
+      keyOf={applicant => applicant.id}
+      renderItem={applicant => <ApplicantRow applicant={applicant} />}
+      empty={{
+        icon: 'account-check-outline',
+        title: t('users.approvals.empty'),
+        message: t('users.approvals.emptyHint'),
+      }}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import {formatRupees} from '@brakeline/contract';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Row, Text, type Status} from '../../../components';
+import {standingStatus} from '../../../components/accounts/standing';
+import type {Shop} from '../../../hooks/use-shops';
+
+export function ShopRow({shop}: {shop: Shop}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {id, name, shopName, balance, overdue, statusReason} = shop;
+
+  function duesStatus(): Status | undefined {
+    if (balance < 0) return {label: t('retailers.advance'), tone: 'success'};
+    if (balance === 0) return {label: t('retailers.noDues'), tone: 'success'};
+    if (overdue === 0) return undefined;
+    return {label: t('ledger.overdue', {amount: formatRupees(overdue)}), tone: 'danger'};
+  }
+
+  return (
+    <Row
+      initials={shopName ?? name}
+      title={shopName ?? name}
+      subtitle={shopName && name}
+      value={balance === 0 ? undefined : formatRupees(Math.abs(balance))}
+      status={standingStatus(shop) ?? duesStatus()}
+      onPress={() => navigation.navigate('RetailerDetail', {id})}>
+      {!!statusReason && (
+        <Text variant="caption" tone="danger" numberOfLines={2}>
+          {statusReason}
+        </Text>
+      )}
+    </Row>
+  );
+}
