@@ -199,6 +199,7 @@ describe('a product issue', () => {
     const claim = await report(mechanic, {scanId});
     expect(claim.scan).toMatchObject({result: 'invalid', product: null});
     expect(await company.admin.all('/approvals/claims', {userId: mechanic.id})).toEqual([claim]);
+    expect(await company.admin.all('/claims', {q: mechanic.phone})).toEqual([claim]);
     for (const other of [await company.addUser('mechanic'), await company.addRetailer()])
       await expect(report(other, {scanId})).rejects.toMatchObject({status: 404});
   });

@@ -1,11 +1,5 @@
-import {
-  claimRoutes,
-  incentiveRoutes,
-  pointsRoutes,
-  rewardRuleRoutes,
-  scanRoutes,
-} from '@brakeline/contract';
-import {mutation, paged, query} from './api';
+import {claimRoutes, incentiveRoutes, pointsRoutes, rewardRuleRoutes} from '@brakeline/contract';
+import {mutation, paged, query, wholeList} from './api';
 
 export const pointsApi = {
   account: query(pointsRoutes.account),
@@ -21,6 +15,7 @@ export const rewardRulesApi = {
 
 export const incentivesApi = {
   list: paged(incentiveRoutes.list),
+  all: wholeList(incentiveRoutes.list),
   create: mutation(incentiveRoutes.create),
   update: mutation(incentiveRoutes.update),
 };
@@ -28,7 +23,6 @@ export const incentivesApi = {
 export const claimsApi = {
   list: paged(claimRoutes.list),
   get: query(claimRoutes.get),
-  linkableScans: paged(scanRoutes.list),
   submit: mutation(claimRoutes.submit),
   redeem: mutation(claimRoutes.redeem),
   awaiting: paged(claimRoutes.awaiting),

@@ -24,12 +24,6 @@ export const claims = {
     pointsHeld: ['The points are held until this is decided.', 'फ़ैसला होने तक पॉइंट रुके रहेंगे।'],
     pointsBack: ['The points have been given back.', 'पॉइंट वापस कर दिए गए हैं।'],
     pointsHistory: ['Points and history', 'पॉइंट और हिस्ट्री'],
-    scanResults: {
-      genuine: ['Genuine', 'असली'],
-      duplicate: ['Already scanned', 'पहले स्कैन हो चुका'],
-      invalid: ['Not recognised', 'पहचान नहीं हुई'],
-      recalled: ['Recalled', 'वापस मँगाया गया'],
-    },
     form: {
       kind: ['Type', 'किस तरह का'],
       reward: ['Reward', 'इनाम'],

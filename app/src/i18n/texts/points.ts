@@ -12,7 +12,7 @@ export const points = {
       'A return or deduction took the balance below zero. New points make that up first.',
       'माल वापसी या कटौती से बैलेंस शून्य से नीचे है। नए पॉइंट से पहले इसकी भरपाई होगी।',
     ],
-    history: ['History', 'हिस्ट्री'],
+    history: ['Points history', 'पॉइंट का हिसाब'],
     none: ['No points yet', 'अभी कोई पॉइंट नहीं'],
     earnBy: {
       scanning: [

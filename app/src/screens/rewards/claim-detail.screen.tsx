@@ -20,11 +20,11 @@ function AdminPart({claim}: {claim: Claim}) {
   const {userId, user} = claim;
   return (
     <>
-      <Row initials={user.name} title={user.name} subtitle={t(`common.roles.${user.role}`)} />
       <Row
-        icon="star-circle-outline"
-        title={t('claims.pointsHistory')}
-        onPress={() => navigation.navigate('UserPoints', {userId})}
+        initials={user.name}
+        title={user.name}
+        subtitle={t(`common.roles.${user.role}`)}
+        onPress={() => navigation.navigate('UserDetail', {id: userId})}
       />
       {needsAdmin(claim) && <ClaimActions claim={claim} onDecide={decide} onFulfil={fulfil} />}
     </>

@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Form, Screen, useConfirm} from '../../components';
 import {useLeaveGuard} from '../../hooks/use-leave-guard';
-import {usePaged} from '../../hooks/use-paged';
+import {useRead} from '../../hooks/use-read';
 import {useUser} from '../../hooks/use-session';
 import {useWrite} from '../../hooks/use-write';
 import {claimsApi, incentivesApi} from '../../services/rewards.api';
@@ -18,10 +18,14 @@ export function NewClaimScreen({route}: ScreenProps<'NewClaim'>) {
   const {role} = useUser();
   const scanId = route.params?.scanId;
   const recentScans = useScanOptions('').items ?? [];
-  const incentives = usePaged(incentivesApi.list, {q: ''}).items;
+  const incentives = useRead(incentivesApi.all, {}).data;
   const [send] = useWrite(claimsApi.submit);
   const [started, setStarted] = useState(false);
   useLeaveGuard(started);
+
+  const costOf = (incentiveId?: string | null) =>
+    incentives?.find(({id}) => id === incentiveId)?.pointsCost;
+  const inPoints = (count?: number) => (count ? t('points.amount', {count}) : undefined);
 
   const confirmRedemption = () =>
     confirm({
@@ -33,8 +37,7 @@ export function NewClaimScreen({route}: ScreenProps<'NewClaim'>) {
 
   async function submit(claim: NewClaim) {
     if (claim.kind === 'redemption' && !(await confirmRedemption())) return false;
-    const pointsCost = incentives?.find(({id}) => id === claim.incentiveId)?.pointsCost;
-    const {id} = await send({...claim, pointsCost});
+    const {id} = await send({...claim, pointsCost: costOf(claim.incentiveId)});
     navigation.dispatch(StackActions.replace('ClaimDetail', {id}));
     return true;
   }
@@ -44,7 +47,7 @@ export function NewClaimScreen({route}: ScreenProps<'NewClaim'>) {
       <Form
         schema={claimRoutes.submit.input}
         initial={{kind: 'product_issue', scanId}}
-        fields={({kind}) => [
+        fields={({kind, incentiveId}) => [
           {
             name: 'kind',
             kind: 'choice',
@@ -55,6 +58,7 @@ export function NewClaimScreen({route}: ScreenProps<'NewClaim'>) {
             name: 'incentiveId',
             kind: 'picker',
             label: t('claims.form.reward'),
+            hint: inPoints(costOf(incentiveId)),
             useOptions: useRewardOptions,
           },
           role === 'mechanic' && {

@@ -1,5 +1,5 @@
 import type {ById, ClaimFilters, ClaimStatus} from '@brakeline/contract';
-import {and, eq, getTableColumns, sql} from 'drizzle-orm';
+import {and, eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
 import {equals, matches} from '../../database/filters.ts';
 import {paged} from '../../database/paging.ts';
 import {prepared, type Slots} from '../../database/prepared.ts';
@@ -22,10 +22,14 @@ const selectClaims = (db: Db) =>
     .leftJoin(incentives, eq(incentives.id, claims.incentiveId))
     .$dynamic();
 
+// `is true` keeps this a hashed look-up. As a join it reads a user for every claim that it passes.
+const ownerMatches = (q: SQL) =>
+  sql`(${claims.userId} in (select ${users.id} from ${users} where ${matches(users.searchKey, q)})) is true`;
+
 const claimList = {
   select: selectClaims,
   where: ({q, userId, status}: Slots<ClaimFilters>) => [
-    matches(users.searchKey, q),
+    q && ownerMatches(q),
     equals(claims.userId, userId),
     equals(claims.status, status),
   ],

@@ -4,7 +4,8 @@ import type {UseOptions} from '../../../components';
 import {describeScan} from '../../../components/claims/describe-scan';
 import {usePaged} from '../../../hooks/use-paged';
 import {useUser} from '../../../hooks/use-session';
-import {claimsApi, incentivesApi} from '../../../services/rewards.api';
+import {incentivesApi} from '../../../services/rewards.api';
+import {scansApi} from '../../../services/scans.api';
 
 export const useRewardOptions: UseOptions = q => {
   const {t} = useTranslation();
@@ -13,12 +14,13 @@ export const useRewardOptions: UseOptions = q => {
     ?.filter(({stock}) => stock > 0)
     .map(({id, title, pointsCost}) => ({
       value: id,
-      label: `${t('points.amount', {count: pointsCost})} · ${title}`,
+      label: title,
+      detail: t('points.amount', {count: pointsCost}),
     }));
   return {...incentives, items};
 };
 
 export const useScanOptions: UseOptions = q => {
-  const scans = usePaged(claimsApi.linkableScans, useUser().role === 'mechanic' ? {q} : skipToken);
+  const scans = usePaged(scansApi.list, useUser().role === 'mechanic' ? {q} : skipToken);
   return {...scans, items: scans.items?.map(scan => ({value: scan.id, ...describeScan(scan)}))};
 };

@@ -1,7 +1,7 @@
 import type {PointsEntry} from '@brakeline/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Row, type RowProps} from '../../../components';
+import {Row, Text, type RowProps} from '../../../components';
 import {formatInstant} from '../../../utils/dates';
 import {formatCount} from '../../../utils/numbers';
 
@@ -17,6 +17,11 @@ const looks = {
 
 const statusTones = {pending: 'warning', reversed: 'muted'} as const;
 
+const sourceScreens: Partial<Record<PointsEntry['reason'], 'OrderDetail' | 'ClaimDetail'>> = {
+  order: 'OrderDetail',
+  redemption: 'ClaimDetail',
+};
+
 function eventOf({reason, delta, forReturn}: PointsEntry): keyof typeof looks {
   if (reason === 'adjustment') return delta > 0 ? 'added' : 'deducted';
   if (forReturn) return delta > 0 ? 'returnUndone' : 'return';
@@ -28,11 +33,13 @@ export function PointsEntryRow({entry}: {entry: PointsEntry}) {
   const navigation = useNavigation();
   const {reason, delta, status, note, refId, createdAt} = entry;
   const event = eventOf(entry);
+  const screen = sourceScreens[reason];
+  const subject = (reason === 'scan' || reason === 'redemption') && note;
   return (
     <Row
       {...looks[event]}
       title={t(`points.entries.${event}`, {number: note})}
-      subtitle={[formatInstant(createdAt), reason !== 'order' && note].filter(Boolean).join('\n')}
+      subtitle={[subject, formatInstant(createdAt)].filter(Boolean).join('\n')}
       value={`${delta > 0 ? '+' : ''}${formatCount(delta)}`}
       valueTone={delta > 0 ? 'success' : undefined}
       status={
@@ -40,9 +47,8 @@ export function PointsEntryRow({entry}: {entry: PointsEntry}) {
           ? undefined
           : {label: t(`points.statuses.${status}`), tone: statusTones[status]}
       }
-      onPress={
-        reason === 'redemption' ? () => navigation.navigate('ClaimDetail', {id: refId}) : undefined
-      }
-    />
+      onPress={screen && (() => navigation.navigate(screen, {id: refId}))}>
+      {reason === 'adjustment' && <Text variant="caption">{note}</Text>}
+    </Row>
   );
 }
