@@ -1,4 +1,4 @@
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FilterChips, PagedList, SearchBar, Text} from '../../../components';
 import {useCart} from '../../../hooks/use-cart';
@@ -26,7 +26,7 @@ export function Catalogue({buyer, onViewCart}: CatalogueProps) {
   const {t} = useTranslation();
   const [typed, setTyped] = useState('');
   const [category, setCategory] = useState<string>();
-  const q = useDeferredValue(typed.trim());
+  const q = typed.trim();
   const catalogue = useCatalogue(buyer, {q, category});
   const {categories, pricesAsOf} = catalogue;
 
