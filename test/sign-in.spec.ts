@@ -8,8 +8,6 @@ import {
   test,
 } from './support/index.ts';
 
-const DAY = 86_400_000;
-const later = milliseconds => new Date(Date.now() + milliseconds).toISOString();
 const avatar = page => page.getByRole('button', {name: 'Profile'});
 
 test('acceptance 1: an unknown number is told that the company issues accounts', async ({
@@ -56,7 +54,6 @@ test('signs in by e-mail, at the address that was asked for', async ({company, o
 
 test('takes a code sent before a restart, and offers another after the wait', async ({
   company,
-  server,
   openAs,
 }) => {
   const {phone} = await company.addAccount('mechanic');
@@ -70,9 +67,7 @@ test('takes a code sent before a restart, and offers another after the wait', as
   await expect(page.getByText(/a new code in \d+ s/)).toBeVisible();
   expect(await messages()).toHaveLength(1);
 
-  await server.moveClockTo(later(31_000));
-  await page.clock.setSystemTime(later(31_000));
-  await press(page, 'Send a new code');
+  await page.getByRole('button', {name: 'Send a new code'}).click({timeout: 45_000});
   await expect(page.getByText('A new code is on its way.')).toBeVisible();
   expect(await messages()).toHaveLength(2);
   await enterCode(page, await company.codeFor(phone));
@@ -124,7 +119,7 @@ test('an expired sign-in returns to Sign-in, and then to the same screen', async
   const mechanic = await company.addUser('mechanic');
   const page = await openAs(mechanic, {path: 'outbox'});
 
-  await server.moveClockTo(later(31 * DAY));
+  await server.moveClockTo(new Date(Date.now() + 31 * 86_400_000).toISOString());
   await page.reload();
 
   await expect(page.getByText('Your sign-in has ended.')).toBeVisible();

@@ -24,19 +24,19 @@ export const test = base.extend({
   /** `test.use({demo: true})` starts from six months of trade instead of an empty company. */
   demo: [false, {option: true}],
 
-  server: async ({demo}, use) => {
+  server: async ({demo}, provide) => {
     const server = await startServer({demo});
-    await use(server);
+    await provide(server);
     await server.stop();
   },
 
-  company: async ({server}, use) => use(await new Company().open(server.url)),
+  company: async ({server}, provide) => provide(await new Company().open(server.url)),
 
   /** Fails the test if any page of a watched context throws or logs an error. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from it
-  watchErrors: async ({}, use) => {
+  watchErrors: async ({}, provide) => {
     const errors = [];
-    await use(context => {
+    await provide(context => {
       context.on('weberror', thrown => errors.push(thrown.error().stack || String(thrown.error())));
       context.on('console', line => {
         if (line.type() === 'error' && !FAILED_REQUEST.test(line.text())) errors.push(line.text());
@@ -49,7 +49,7 @@ export const test = base.extend({
    * Opens the app on a phone of its own, signed in as `user`, or signed out for `null`.
    * `camera` is the text of the QR code in front of it. Other options are Playwright's.
    */
-  openAs: async ({server, browser, playwright, launchOptions, watchErrors}, use, testInfo) => {
+  openAs: async ({server, browser, playwright, launchOptions, watchErrors}, provide, testInfo) => {
     const opened = [];
 
     async function browserFacing(text) {
@@ -59,7 +59,7 @@ export const test = base.extend({
       return launched;
     }
 
-    await use(async (user, {path = '', wide, camera, ...options} = {}) => {
+    await provide(async (user, {path = '', wide, camera, ...options} = {}) => {
       const context = await (camera ? await browserFacing(camera) : browser).newContext({
         baseURL: `${server.url}/app/`,
         ...(wide && {viewport: WIDE}),
@@ -78,8 +78,8 @@ export const test = base.extend({
   },
 
   /** Signs in through the screens, with an E.164 number or an e-mail address. */
-  signIn: ({company}, use) =>
-    use(async (page, identifier) => {
+  signIn: ({company}, provide) =>
+    provide(async (page, identifier) => {
       await askForCode(page, identifier);
       await page.getByLabel('Six-digit code').waitFor();
       await enterCode(page, await company.codeFor(identifier));

@@ -49,10 +49,12 @@ function Avatar() {
   const {name, photoUrl} = useUser();
   return (
     <Touchable
-      aria-label={t('shell.profile')}
       onPress={() => navigation.navigate('Profile')}
       className="h-11 w-11 items-center justify-center rounded-full">
-      <View className="h-9 w-9 items-center justify-center rounded-full bg-on-brand">
+      <View
+        role="img"
+        aria-label={t('shell.profile')}
+        className="h-9 w-9 items-center justify-center rounded-full bg-on-brand">
         {photoUrl ? (
           <Photo source={photoUrl} size={34} round icon="account" />
         ) : (

@@ -1,4 +1,3 @@
-import type {Role} from '@brakeline/contract';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
@@ -7,15 +6,15 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useMemo, type ComponentType} from 'react';
+import {useMemo, type ComponentProps, type ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StatusBar, View} from 'react-native';
+import {StatusBar} from 'react-native';
 import {useDevice} from '../context/device.context';
-import {useTheme, useWide} from '../theme';
+import {useTheme} from '../theme';
 import {linkingFor, TABS} from './linking';
-import {screensFor, type RoleScreens, type TabScreen} from './role-screens';
+import {useRoleScreens, type RoleScreens} from './role-screens';
 import {ScreenFrame} from './screen-frame';
-import {SideBar} from './side-bar';
+import {WithSideBar} from './side-bar';
 import {TabBar} from './tab-bar';
 
 const Stack = createNativeStackNavigator();
@@ -31,16 +30,23 @@ function useScreenProps() {
   });
 }
 
-function Tabs({tabs}: {tabs: TabScreen[]}) {
+type FrameProps = ComponentProps<typeof ScreenFrame>;
+
+// React Navigation calls these as plain functions, so hooks can start only one level down.
+const tabFrame = (props: FrameProps) => <ScreenFrame {...props} />;
+const detailFrame = (props: FrameProps) => <ScreenFrame detail {...props} />;
+const tabBar = (props: ComponentProps<typeof TabBar>) => <TabBar {...props} />;
+const besideSideBar = (props: ComponentProps<typeof WithSideBar>) => <WithSideBar {...props} />;
+
+function Tabs() {
+  const {tabs} = useRoleScreens();
   const propsOf = useScreenProps();
-  const wide = useWide();
   const {browserTab} = useDevice();
-  if (tabs.length === 0) return <ScreenFrame options={{title: 'Brakeline'}}>{null}</ScreenFrame>;
   return (
     <Tab.Navigator
       backBehavior={browserTab ? 'fullHistory' : 'firstRoute'}
-      screenLayout={props => <ScreenFrame {...props} />}
-      tabBar={props => !wide && <TabBar tabs={tabs} {...props} />}>
+      screenLayout={tabFrame}
+      tabBar={tabBar}>
       {tabs.map(tab => (
         <Tab.Screen key={tab.name} {...propsOf(tab)} />
       ))}
@@ -56,27 +62,27 @@ function useNavigationTheme() {
   );
 }
 
-export function RoleNavigator({role}: {role: Role}) {
+export function RoleNavigator() {
   const propsOf = useScreenProps();
   const {browserTab} = useDevice();
-  const wide = useWide();
   const container = useNavigationContainerRef();
-  const screens = useMemo(() => screensFor(role), [role]);
+  const screens = useRoleScreens();
   const linking = useMemo(
     () => browserTab && linkingFor(screens, browserTab.basePath),
     [browserTab, screens],
   );
 
-  const openTab = (screen: string, params?: object) =>
-    container.navigate(TABS, {screen, params}, {pop: true});
-
   // The stack does not know the tabs' names, so a detail screen's way to one ends up here.
   function openNamedTab({
     payload,
   }: NavigationAction & {payload?: {name?: string; params?: object}}) {
-    const tab = screens.tabs.find(({name}) => name === payload?.name);
-    if (tab) openTab(tab.name, payload?.params);
-    else if (payload?.name) console.error(`The ${role} has no screen named ${payload.name}.`);
+    if (!payload?.name) return;
+    const {name: screen, params} = payload;
+    if (screens.tabs.some(({name}) => name === screen)) {
+      container.navigate(TABS, {screen, params}, {pop: true});
+    } else {
+      console.error(`This role has no screen named ${screen}.`);
+    }
   }
 
   return (
@@ -89,17 +95,9 @@ export function RoleNavigator({role}: {role: Role}) {
       }}
       onUnhandledAction={openNamedTab}>
       <StatusBar barStyle="light-content" />
-      <Stack.Navigator
-        layout={({state, children}) => (
-          <View className="flex-1 flex-row">
-            {wide && <SideBar tabs={screens.tabs} stack={state} onOpen={openTab} />}
-            <View className="flex-1">{children}</View>
-          </View>
-        )}>
-        <Stack.Screen name={TABS} options={{headerShown: false}}>
-          {() => <Tabs tabs={screens.tabs} />}
-        </Stack.Screen>
-        <Stack.Group screenLayout={props => <ScreenFrame detail {...props} />}>
+      <Stack.Navigator layout={besideSideBar}>
+        <Stack.Screen name={TABS} component={Tabs} options={{headerShown: false}} />
+        <Stack.Group screenLayout={detailFrame}>
           {screens.details.map(screen => (
             <Stack.Screen key={screen.name} {...propsOf(screen)} />
           ))}

@@ -1,5 +1,7 @@
 import type {Role} from '@brakeline/contract';
 import type {NavigatorScreenParams, ParamListBase} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {useUser} from '../hooks/use-session';
 import {approvalsScreens, type ApprovalsParams} from './areas/approvals.routes';
 import {batchesScreens, type BatchesParams} from './areas/batches.routes';
 import {catalogueScreens, type CatalogueParams} from './areas/catalogue.routes';
@@ -81,7 +83,7 @@ export interface RoleScreens {
   details: (Screen & {name: string})[];
 }
 
-export function screensFor(role: Role): RoleScreens {
+function screensFor(role: Role): RoleScreens {
   const tabs = tabOrder[role].flatMap(name => {
     const screen = allScreens[name];
     return screen?.tab ? [{...screen, tab: screen.tab, name}] : [];
@@ -90,4 +92,9 @@ export function screensFor(role: Role): RoleScreens {
     .map(([name, screen]) => ({...screen, name}))
     .filter(({name, roles}) => roles.includes(role) && !tabs.some(tab => tab.name === name));
   return {tabs, details};
+}
+
+export function useRoleScreens() {
+  const {role} = useUser();
+  return useMemo(() => screensFor(role), [role]);
 }

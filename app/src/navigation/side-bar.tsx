@@ -1,20 +1,22 @@
-import {getFocusedRouteNameFromRoute, type NavigationState} from '@react-navigation/native';
+import {
+  getFocusedRouteNameFromRoute,
+  useNavigation,
+  type NavigationState,
+} from '@react-navigation/native';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Logo, Text} from '../components';
 import {useUser} from '../hooks/use-session';
-import type {TabScreen} from './role-screens';
+import {useWide} from '../theme';
+import {TABS} from './linking';
+import {useRoleScreens} from './role-screens';
 import {TabButton} from './tab-button';
 
-interface SideBarProps {
-  tabs: TabScreen[];
-  stack: NavigationState;
-  onOpen(name: string): void;
-}
-
-/** The tabs of a wide window. It stands outside the stack, so it stays beside detail screens. */
-export function SideBar({tabs, stack, onOpen}: SideBarProps) {
+function SideBar({stack}: {stack: NavigationState}) {
+  const navigation = useNavigation();
+  const {tabs} = useRoleScreens();
   const {t} = useTranslation();
   const {role} = useUser();
   const {top, left} = useSafeAreaInsets();
@@ -40,11 +42,22 @@ export function SideBar({tabs, stack, onOpen}: SideBarProps) {
               beside
               screen={screen}
               selected={screen.name === current}
-              onPress={() => onOpen(screen.name)}
+              onPress={() => navigation.navigate(TABS, {screen: screen.name}, {pop: true})}
             />
           ))}
         </View>
       </ScrollView>
+    </View>
+  );
+}
+
+/** A wide window's tabs stand outside the stack, so that they stay beside detail screens. */
+export function WithSideBar({state, children}: {state: NavigationState; children: ReactNode}) {
+  const wide = useWide();
+  return (
+    <View className="flex-1 flex-row">
+      {wide && <SideBar stack={state} />}
+      <View className="flex-1">{children}</View>
     </View>
   );
 }

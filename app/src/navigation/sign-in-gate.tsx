@@ -18,5 +18,5 @@ export function SignInGate() {
 
   if (!user) return <SignInScreen />;
   if (user.status !== 'active') return <InactiveScreen status={user.status} />;
-  return <RoleNavigator key={`${user.id} ${user.role}`} role={user.role} />;
+  return <RoleNavigator key={`${user.id} ${user.role}`} />;
 }

@@ -1,11 +1,13 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {View} from 'react-native';
-import {useTheme} from '../theme';
-import type {TabScreen} from './role-screens';
+import {useTheme, useWide} from '../theme';
+import {useRoleScreens} from './role-screens';
 import {TabButton} from './tab-button';
 
-export function TabBar({tabs, state, navigation, insets}: BottomTabBarProps & {tabs: TabScreen[]}) {
+export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {shade} = useTheme().colors;
+  const {tabs} = useRoleScreens();
+  if (useWide()) return null;
   return (
     <View
       role="navigation"

@@ -44,11 +44,11 @@ export function TabButton({screen, selected, beside, onPress}: TabButtonProps) {
         <>
           <View className={`h-8 w-12 items-center justify-center rounded-full ${tint}`}>
             <Icon name={icon} tone={tone} />
-            <Badge count={count} className="absolute -top-1 left-7" />
           </View>
           <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
             {label}
           </Text>
+          <Badge count={count} className="absolute left-1/2 top-1.5 ml-1" />
         </>
       )}
     </Touchable>

@@ -1,7 +1,7 @@
 import {formatPhone} from '@brakeline/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ButtonPair, Notice, Row, Text, toast} from '../../components';
+import {ButtonPair, Notice, Row, Text} from '../../components';
 import {DeletionOffer} from '../../components/accounts/deletion-offer';
 import {useConfirmedSignOut} from '../../hooks/use-confirmed-sign-out';
 import {useDeletionOffer} from '../../hooks/use-deletion-offer';
@@ -25,7 +25,7 @@ export function InactiveScreen({status}: {status: keyof typeof looks}) {
 
   async function check() {
     setChecking(true);
-    await refreshProfile().then(() => setCheckedAt(Date.now()), toast.failure);
+    setCheckedAt((await refreshProfile()) ? Date.now() : undefined);
     setChecking(false);
   }
 

@@ -11,11 +11,11 @@ import {useCodeRequest} from './use-code-request';
 export function SignInScreen() {
   const {t} = useTranslation();
   const {expired} = useSession();
-  const {sent, send} = useCodeRequest();
+  const {sent, send, sendUnlessJustSent} = useCodeRequest();
   const [enteringCode, setEnteringCode] = useState(false);
 
   async function start({identifier}: CodeRequest) {
-    await send(identifier);
+    await sendUnlessJustSent(identifier);
     setEnteringCode(true);
   }
 

@@ -24,16 +24,17 @@ export function useCodeRequest() {
   const [sent, setSent] = useState<SentCode>();
 
   async function send(identifier: string) {
-    try {
-      const {sentBy} = await requestCode({identifier});
-      setSent({identifier, sentBy, resendAt: after(RESEND_AFTER_SECONDS)});
-    } catch (error) {
-      // After a restart or a lost reply a code is already on its way, and needs somewhere to go.
+    const {sentBy} = await requestCode({identifier});
+    setSent({identifier, sentBy, resendAt: after(RESEND_AFTER_SECONDS)});
+  }
+
+  /** After a restart or a lost reply a code is already on its way, and needs somewhere to go. */
+  const sendUnlessJustSent = (identifier: string) =>
+    send(identifier).catch(error => {
       const wait = tooSoon.safeParse(error).data?.details.retryAfter;
       if (wait === undefined) throw error;
       setSent({identifier, resendAt: after(wait)});
-    }
-  }
+    });
 
-  return {sent, send};
+  return {sent, send, sendUnlessJustSent};
 }
