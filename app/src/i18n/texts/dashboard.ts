@@ -38,10 +38,8 @@ export const dashboard = {
       oldest: ['Oldest placed on {{day}}', 'सबसे पुराना {{day}} का है'],
       approvals_one: ['{{count}} approval waiting', '{{count}} मंज़ूरी बाकी है'],
       approvals_other: ['{{count, grouped}} approvals waiting', '{{count, grouped}} मंज़ूरियाँ बाकी हैं'],
-      copiedCode: [
-        '{{count, grouped}} mechanics scanned one code',
-        '{{count, grouped}} मैकेनिकों ने एक ही कोड स्कैन किया',
-      ],
+      copiedCode: ['One code, {{count, grouped}} mechanics', 'एक कोड, {{count, grouped}} मैकेनिक'],
+      copiedCodeHint: ['{{partNumber}} may be copied', '{{partNumber}} की नकल हो सकती है'],
       longOverdue: ['{{amount}} over {{days}} days late', '{{days}} दिन से ज़्यादा लेट: {{amount}}'],
       retailers_one: ['{{count}} retailer', '{{count}} रिटेलर'],
       retailers_other: ['{{count, grouped}} retailers', '{{count, grouped}} रिटेलर'],

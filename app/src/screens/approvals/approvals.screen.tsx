@@ -6,10 +6,12 @@ import {View} from 'react-native';
 import {FilterChips} from '../../components';
 import {useApprovalCounts} from '../../hooks/use-approval-counts';
 import type {ScreenProps} from '../../utils/screen-props';
+import {AccountApprovals} from './components/account-approvals';
 import {ClaimApprovals} from './components/claim-approvals';
 import {PaymentApprovals} from './components/payment-approvals';
 
 const lists: Partial<Record<ApprovalKind, ComponentType>> = {
+  accounts: AccountApprovals,
   claims: ClaimApprovals,
   payments: PaymentApprovals,
 };

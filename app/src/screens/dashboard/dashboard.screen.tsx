@@ -50,7 +50,8 @@ export function DashboardScreen() {
                   title={t('dashboard.topParts')}
                   places={topParts.map(part => ({
                     ...part,
-                    detail: `${part.partNumber} · ${t('dashboard.units', {count: part.units})}`,
+                    name: part.partNumber,
+                    detail: `${part.name} · ${t('dashboard.units', {count: part.units})}`,
                   }))}
                   onOpen={id => navigation.navigate('ProductDetail', {id})}
                 />

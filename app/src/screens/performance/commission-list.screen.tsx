@@ -17,6 +17,7 @@ import {usePaged} from '../../hooks/use-paged';
 import {useRead} from '../../hooks/use-read';
 import {useRegionFilter} from '../../hooks/use-region-filter';
 import {commissionApi} from '../../services/commission.api';
+import {useWide} from '../../theme';
 import type {DateRange} from '../../utils/date-ranges';
 import type {ScreenProps} from '../../utils/screen-props';
 import {CommissionRow} from './components/commission-row';
@@ -36,10 +37,10 @@ export function CommissionListScreen({route: {params}}: ScreenProps<'CommissionL
   const [salesman, setSalesman] = useState<Option>();
   const regionFilter = useRegionFilter(regionId, setRegionId);
 
-  const his = salesman && {...days, regionId, salesmanId: salesman.value};
-  const filters = {...days, regionId, ...his, status};
+  const ofSalesman = salesman && {...days, regionId, salesmanId: salesman.value};
+  const filters = {...days, regionId, ...ofSalesman, status};
   const commissions = usePaged(commissionApi.list, filters);
-  const {data: unpaid} = useRead(commissionApi.unpaid, his ?? skipToken);
+  const {data: unpaid} = useRead(commissionApi.unpaid, ofSalesman ?? skipToken);
 
   const toolbar = (
     <>
@@ -66,9 +67,9 @@ export function CommissionListScreen({route: {params}}: ScreenProps<'CommissionL
     </>
   );
 
-  const header = his
+  const header = ofSalesman
     ? status !== 'paid' &&
-      !!unpaid?.count && <PayoutCard name={salesman.label} payout={{...his, ...unpaid}} />
+      !!unpaid?.count && <PayoutCard name={salesman.label} payout={{...ofSalesman, ...unpaid}} />
     : commissions.items?.some(commission => commission.status === 'accrued') && (
         <Notice message={t('commission.paying.chooseSalesman')} />
       );
@@ -76,6 +77,7 @@ export function CommissionListScreen({route: {params}}: ScreenProps<'CommissionL
   return (
     <PagedList
       list={commissions}
+      columns={useWide() ? 2 : 1}
       toolbar={toolbar}
       header={header}
       filterKey={JSON.stringify(filters)}

@@ -27,7 +27,7 @@ export function AuditRow({entry}: {entry: AuditEntry}) {
       title={[recordName, ownerName].filter(Boolean).join(' · ') || t('audit.wholeCompany')}
       subtitle={`${actorName} · ${formatInstant(createdAt)}`}>
       {changes.length > 0 && (
-        <View className="rounded-md bg-raised px-3 py-2">
+        <View className="max-w-lg rounded-md bg-raised px-3 py-2">
           <Details items={describeChanges(t, changes)} />
         </View>
       )}

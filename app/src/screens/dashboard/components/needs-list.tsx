@@ -36,7 +36,7 @@ export function NeedsList({needs, regionId}: InRegion & {needs: Needs}) {
       icon: 'alert-outline',
       tone: 'danger',
       title: t('dashboard.needs.copiedCode', {count: copiedCode.mechanics}),
-      subtitle: copiedCode.partNumber,
+      subtitle: t('dashboard.needs.copiedCodeHint', {partNumber: copiedCode.partNumber}),
       onPress: () => navigation.navigate('ScanList', {code: copiedCode.code}),
     },
     longOverdue.amount > 0 && {
@@ -54,6 +54,7 @@ export function NeedsList({needs, regionId}: InRegion & {needs: Needs}) {
       tone: 'muted',
       title: t('dashboard.needs.deletions', {count: deletionRequests}),
       subtitle: t('dashboard.needs.deletionsHint'),
+      onPress: () => navigation.navigate('DeletionRequests'),
     },
   ];
 
