@@ -65,6 +65,7 @@ export const users = {
     move: {
       title: ['Move retailers', 'रिटेलर सौंपें'],
       from: ['Present salesman', 'मौजूदा सेल्समैन'],
+      fromNamed: ['From {{name}}', '{{name}} से'],
       to: ['New salesman', 'नया सेल्समैन'],
       unassigned: ['No active salesman', 'बिना सेल्समैन के'],
       selectAll: ['Select all', 'सभी चुनें'],

@@ -36,7 +36,11 @@ export function MoveRetailersScreen({route}: ScreenProps<'MoveRetailers'>) {
           title={t('users.move.from')}
           allLabel={t('users.move.unassigned')}
           useOptions={useAnySalesmanOptions}
-          value={from ? {value: from, label: salesman?.name ?? t('users.move.from')} : undefined}
+          value={
+            from
+              ? {value: from, label: t('users.move.fromNamed', {name: salesman?.name ?? '…'})}
+              : undefined
+          }
           onChange={option => {
             setFrom(option?.value);
             setTicks({});

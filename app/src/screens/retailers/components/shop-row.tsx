@@ -27,7 +27,7 @@ export function ShopRow({shop}: {shop: Shop}) {
       onPress={() => navigation.navigate('RetailerDetail', {id})}>
       {!!statusReason && (
         <Text variant="caption" tone="danger" numberOfLines={2}>
-          {statusReason}
+          {t('common.reason')}: {statusReason}
         </Text>
       )}
     </Row>

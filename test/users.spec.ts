@@ -1,0 +1,75 @@
+import {field, openRow, shown} from './support/accounts.ts';
+import {checkScreen, expect, press, screenTitle, test} from './support/index.ts';
+
+const LONG_NAME = 'Shree Ganesh Automobiles and Spare Parts Centre';
+
+async function choose(page, control, option) {
+  await press(page, control);
+  await page.getByRole('dialog').getByRole('radio', {name: option}).click();
+}
+
+test('an admin replaces a salesman and moves his retailers', async ({company, openAs}) => {
+  const leaving = await company.addUser('salesman', {name: 'Imran Shaikh'});
+  for (const shopName of [LONG_NAME, 'Highway Motors', 'Om Brake House'])
+    await company.addAccount('retailer', {
+      shopName,
+      assignedSalesmanId: leaving.id,
+      address: '31 Station Road, Sangli',
+    });
+  const page = await openAs(company.admin, {path: 'users', wide: true});
+  await expect(shown(page, 'Highway Motors')).toBeVisible();
+  await checkScreen(page, 'users');
+
+  await press(page, 'Add user');
+  await checkScreen(page, 'user-form');
+  await page.getByRole('dialog').getByRole('radio', {name: 'Salesman'}).click();
+  await field(page, 'Name').fill('Kavita Iyer');
+  await field(page, 'Phone').fill('098765-43210');
+  await choose(page, /^Region/, 'Central');
+  await press(page, 'Save');
+  await expect(page.getByRole('button', {name: 'Kavita Iyer'})).toContainText('98765 43210');
+
+  await page.getByRole('searchbox').fill('shaikh');
+  await expect(shown(page, 'Highway Motors')).toBeHidden();
+  await openRow(page, 'Imran Shaikh');
+  await press(page, 'Suspend');
+  await press(page.getByRole('dialog'), 'Suspend');
+  await press(page.getByRole('dialog', {name: 'Move his retailers?'}), 'Move retailers');
+  await press(page, 'Select all');
+  await page.getByRole('checkbox', {name: LONG_NAME}).click();
+  await checkScreen(page, 'move-retailers');
+  await press(page, 'Move to…');
+  await choose(page, /^New salesman/, 'Kavita Iyer');
+  await checkScreen(page, 'move-sheet');
+  await press(page, 'Move');
+  await expect(page.getByRole('checkbox')).toHaveText([new RegExp(LONG_NAME)]);
+  const successor = await openAs(await company.signIn('+919876543210'));
+  await expect(successor.getByRole('button', {name: 'No dues'})).toHaveText([
+    /Highway Motors/,
+    /Om Brake House/,
+  ]);
+
+  await page.goto('users');
+  await page.getByRole('radio', {name: 'Retailer'}).click();
+  await expect(shown(page, 'Imran Shaikh')).toBeHidden();
+  await openRow(page, LONG_NAME);
+  await press(page, 'Edit');
+  await field(page, 'E-mail').fill('Ganesh@Example.com');
+  await choose(page, /^Salesman/, 'Kavita Iyer');
+  await press(page, 'Save');
+  await expect(shown(page, 'ganesh@example.com')).toBeVisible();
+  await checkScreen(page, 'user');
+  await press(page, 'Ledger');
+  await expect(screenTitle(page)).toHaveText('Ledger');
+
+  await page.goto('users');
+  await press(page, 'Any status');
+  await press(page.getByRole('dialog'), 'Suspended');
+  await expect(shown(page, 'Highway Motors')).toBeHidden();
+  await openRow(page, 'Imran Shaikh');
+  await press(page, 'Reactivate');
+  await expect(shown(page, 'Imran Shaikh is now active.')).toBeVisible();
+  const returned = await openAs(leaving);
+  await expect(shown(returned, 'No retailers yet')).toBeVisible();
+  await checkScreen(returned, 'retailers-empty');
+});
