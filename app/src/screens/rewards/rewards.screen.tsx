@@ -42,7 +42,7 @@ export function RewardsScreen() {
       />
     </>
   );
-  const frame = {header, onRefresh: account.refresh};
+  const frame = {header, account};
 
   switch (section) {
     case 'rewards':

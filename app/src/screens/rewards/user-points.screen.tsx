@@ -11,14 +11,14 @@ import {PointsHistory} from './components/points-history';
 export function UserPointsScreen({route}: ScreenProps<'UserPoints'>) {
   const {t} = useTranslation();
   const {userId} = route.params;
-  const {data: account, refresh} = useRead(pointsApi.account, {userId});
+  const account = useRead(pointsApi.account, {userId});
   const [adjusting, setAdjusting] = useState(false);
 
   const header = (
     <>
-      <Text variant="title">{account?.userName}</Text>
+      <Text variant="title">{account.data?.userName}</Text>
       <BalanceCard
-        account={account}
+        account={account.data}
         action={{
           label: t('points.adjust.action'),
           icon: 'plus-minus-variant',
@@ -30,9 +30,13 @@ export function UserPointsScreen({route}: ScreenProps<'UserPoints'>) {
   );
   return (
     <>
-      <PointsHistory userId={userId} header={header} onRefresh={refresh} />
+      <PointsHistory userId={userId} header={header} account={account} />
       {adjusting && (
-        <AdjustSheet userId={userId} name={account?.userName} onClose={() => setAdjusting(false)} />
+        <AdjustSheet
+          userId={userId}
+          name={account.data?.userName}
+          onClose={() => setAdjusting(false)}
+        />
       )}
     </>
   );

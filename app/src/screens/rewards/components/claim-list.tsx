@@ -6,13 +6,13 @@ import {usePaged} from '../../../hooks/use-paged';
 import {claimsApi} from '../../../services/rewards.api';
 import {alsoRefreshing, type UnderBalance} from './under-balance';
 
-export function ClaimList({header, onRefresh}: UnderBalance) {
+export function ClaimList({header, account}: UnderBalance) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const claims = usePaged(claimsApi.list, {});
   return (
     <PagedList
-      list={alsoRefreshing(claims, onRefresh)}
+      list={alsoRefreshing(claims, account)}
       header={header}
       keyOf={claim => claim.id}
       empty={{

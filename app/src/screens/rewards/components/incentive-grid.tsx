@@ -14,7 +14,7 @@ interface IncentiveGridProps extends UnderBalance {
   onRedeemed(): void;
 }
 
-export function IncentiveGrid({header, onRefresh, balance, onRedeemed}: IncentiveGridProps) {
+export function IncentiveGrid({header, account, balance, onRedeemed}: IncentiveGridProps) {
   const {t} = useTranslation();
   const columns = useWide() ? 4 : 2;
   const incentives = usePaged(incentivesApi.list, {});
@@ -22,7 +22,7 @@ export function IncentiveGrid({header, onRefresh, balance, onRedeemed}: Incentiv
   return (
     <>
       <PagedList
-        list={alsoRefreshing(incentives, onRefresh)}
+        list={alsoRefreshing(incentives, account)}
         header={header}
         columns={columns}
         keyOf={incentive => incentive.id}

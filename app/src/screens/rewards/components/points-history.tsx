@@ -10,12 +10,12 @@ interface PointsHistoryProps extends UnderBalance {
   emptyHint?: string;
 }
 
-export function PointsHistory({header, onRefresh, userId, emptyHint}: PointsHistoryProps) {
+export function PointsHistory({header, account, userId, emptyHint}: PointsHistoryProps) {
   const {t} = useTranslation();
   const entries = usePaged(pointsApi.history, {userId});
   return (
     <PagedList
-      list={alsoRefreshing(entries, onRefresh)}
+      list={alsoRefreshing(entries, account)}
       header={header}
       keyOf={entry => entry.id}
       empty={{icon: 'star-circle-outline', title: t('points.none'), message: emptyHint}}

@@ -1,16 +1,20 @@
 import type {ReactNode} from 'react';
 import type {Paged} from '../../../utils/paged';
 
-/** The props of a list that scrolls under the balance, and refreshes it along with itself. */
+type Read = Pick<Paged<unknown>, 'error' | 'refresh'>;
+
+/** The props of a list that scrolls under the balance. */
 export interface UnderBalance {
   header: ReactNode;
-  onRefresh(): unknown;
+  account: Read;
 }
 
-export const alsoRefreshing = <Item>(list: Paged<Item>, onRefresh: () => unknown): Paged<Item> => ({
+/** Lets a list's pull to refresh, failure notice and Retry serve the balance too. */
+export const alsoRefreshing = <Item>(list: Paged<Item>, account: Read): Paged<Item> => ({
   ...list,
+  error: list.error ?? account.error,
   refresh() {
     list.refresh();
-    onRefresh();
+    account.refresh();
   },
 });
