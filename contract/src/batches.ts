@@ -51,7 +51,8 @@ export type BatchStatusChange = z.output<typeof batchStatusChange>;
 export function labelRangeOf({quantity}: Pick<Batch, 'quantity'>) {
   const label = z.int().min(1).max(quantity);
   return z.object({first: label, last: label}).superRefine(({first, last}, problems) => {
-    if (last < first) problems.addIssue({code: 'too_small', origin: 'number', minimum: first, path: ['last']});
+    if (last < first)
+      problems.addIssue({code: 'too_small', origin: 'number', minimum: first, path: ['last']});
   });
 }
 export type LabelRange = z.output<ReturnType<typeof labelRangeOf>>;

@@ -13,7 +13,8 @@ export async function downloadCodes(admin, batch, range = {}) {
 export async function addBatch(company, {part, points, quantity = 1, ...fields} = {}) {
   const {admin} = company;
   const product = part ?? (await company.addPart());
-  if (points) await addRule(company, {productId: product.id, pointsPerScan: points});
+  if (points)
+    await addRule(company, {productId: product.id, pointsPerScan: points, validFrom: '2020-01-01'});
   const batch = await admin.post('/qr-batches', {productId: product.id, quantity, ...fields});
   const codes = (await downloadCodes(admin, batch)).map(({code}) => code);
   return {...batch, part: product, codes};

@@ -55,7 +55,7 @@ export const batches = {
       title: ['Labels', 'लेबल'],
       labels: ['Label sheets (PDF)', 'लेबल शीट (PDF)'],
       labelsHint: [
-        'A4, {{perSheet}} to a sheet. Print at actual size.',
+        '{{perSheet}} per A4 sheet. Print at 100%.',
         'A4, एक शीट पर {{perSheet}}। पूरे साइज़ में छापें।',
       ],
       codes: ['Codes for the printer (CSV)', 'प्रिंटर के लिए कोड (CSV)'],
@@ -91,7 +91,7 @@ export const batches = {
     watch: {
       title: ['Counterfeit watch', 'नकली पर नज़र'],
       codes: {
-        title: ['Copied codes', 'कॉपी हुए कोड'],
+        title: ['Copies', 'कॉपी हुए कोड'],
         empty: ['No copied codes', 'कोई कोड कॉपी नहीं हुआ'],
         about: [
           'A code that several mechanics scan may have been copied onto other packs.',

@@ -43,12 +43,15 @@ export const scans = {
       recalled: ['Recalled', 'वापस मँगाया'],
       invalid: ['Not recognised or recalled', 'पहचान नहीं हुई या वापस मँगाया'],
       checking: ['Checking…', 'जाँच हो रही है…'],
-      queued: ['Queued offline', 'भेजना बाकी'],
+      queued: ['Queued', 'कतार में'],
       limit: ['Daily limit reached', 'आज की सीमा पूरी'],
       tomorrow: ['Kept for tomorrow', 'कल भेजा जाएगा'],
       failed: ['Not checked', 'जाँच नहीं हुई'],
     },
-    doNotFit: ['Recalled: do not fit', 'वापस मँगाया: न लगाएँ'],
+    headlines: {
+      recalled: ['Recalled: do not fit', 'वापस मँगाया: न लगाएँ'],
+      queued: ['Queued offline', 'ऑफ़लाइन कतार में'],
+    },
     advice: {
       yours: ['You scanned this pack on {{when}}.', 'आपने यह पैक {{when}} को स्कैन किया था।'],
       others: [
@@ -77,8 +80,8 @@ export const scans = {
       ],
     },
     checked: {
-      title_one: ['{{count}} queued scan checked', '{{count}} बाकी स्कैन की जाँच हुई'],
-      title_other: ['{{count}} queued scans checked', '{{count}} बाकी स्कैन की जाँच हुई'],
+      title_one: ['{{count}} queued scan checked', '{{count}} स्कैन की जाँच हो गई'],
+      title_other: ['{{count}} queued scans checked', '{{count}} स्कैन की जाँच हो गई'],
       see: ['See', 'देखें'],
     },
     history: {
@@ -97,6 +100,7 @@ export const scans = {
     list: {
       title: ['Scans', 'स्कैन'],
       search: ['Whole code on a pack', 'पैक का पूरा कोड'],
+      openMechanic: ['Open the mechanic’s account', 'मैकेनिक का खाता खोलें'],
       reported: ['With a complaint', 'शिकायत वाले'],
       empty: ['No such scans', 'ऐसा कोई स्कैन नहीं'],
       emptyHint: ['Change the filters to see more.', 'और देखने के लिए फ़िल्टर बदलें।'],

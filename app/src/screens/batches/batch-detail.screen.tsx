@@ -56,10 +56,10 @@ function Contents({batch}: {batch: BatchDetail}) {
           onPress={openScans('duplicate')}
         />
       </Grid>
+      {status !== 'recalled' && <StatusButtons batch={batch} />}
       <SectionTitle title={t('batches.labels.title')} />
       <Download batch={batch} file="labels" />
       <Download batch={batch} file="codes" />
-      {status !== 'recalled' && <StatusButtons batch={batch} />}
     </>
   );
 }

@@ -13,7 +13,7 @@ export function RecalledScansScreen({route}: ScreenProps<'RecalledScans'>) {
       header={
         <Notice
           {...looks.recalled}
-          title={t('scans.doNotFit')}
+          title={t('scans.headlines.recalled')}
           message={t('scans.advice.recalled')}
         />
       }

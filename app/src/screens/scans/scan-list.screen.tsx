@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  Button,
   Chip,
   ChipBar,
   DateRangeFilter,
@@ -42,6 +43,7 @@ function BatchLink({id}: {id: string}) {
 
 export function ScanListScreen({route}: ScreenProps<'ScanList'>) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {code = '', ...given} = route.params ?? {};
   const [filters, setFilters] = useState(given);
   const [typed, setTyped] = useState(showCode(code));
@@ -51,6 +53,11 @@ export function ScanListScreen({route}: ScreenProps<'ScanList'>) {
 
   const change = (changes: typeof filters) => setFilters({...filters, ...changes});
   const regionFilter = useRegionFilter(filters.regionId, regionId => change({regionId}));
+
+  function openMechanic({mechanicId}: ListedScan) {
+    setOpened(undefined);
+    navigation.navigate('UserDetail', {id: mechanicId});
+  }
 
   const toolbar = (
     <>
@@ -80,7 +87,7 @@ export function ScanListScreen({route}: ScreenProps<'ScanList'>) {
           <ScanRow
             {...scan}
             state={stateAtTheTime(scan)}
-            by={`${scan.mechanicName} · ${scan.regionName}`}
+            by={scan}
             onPress={() => setOpened(scan)}
           />
         )}
@@ -99,6 +106,14 @@ export function ScanListScreen({route}: ScreenProps<'ScanList'>) {
             {label: t('scans.fields.mechanic'), value: opened.mechanicName},
             {label: t('scans.fields.region'), value: opened.regionName},
           ]}
+          footer={
+            <Button
+              variant="tint"
+              icon="account-wrench-outline"
+              label={t('scans.list.openMechanic')}
+              onPress={() => openMechanic(opened)}
+            />
+          }
           onClose={() => setOpened(undefined)}
         />
       )}

@@ -50,7 +50,9 @@ export function stateOfQueued(item: OutboxItem<'scan'>): ScanState {
 }
 
 export const headlineOf = ({name}: ScanState) =>
-  i18n.t(name === 'recalled' ? 'scans.doNotFit' : `scans.states.${name}`);
+  i18n.t(
+    name === 'recalled' || name === 'queued' ? `scans.headlines.${name}` : `scans.states.${name}`,
+  );
 
 /** What the state means for the mechanic. */
 export function adviceOf(state: ScanState): string | undefined {

@@ -31,12 +31,10 @@ export function useScanning() {
     setLatest(shown => (shown === checking ? {...input, state} : shown));
   }
 
-  const queued = queue.find(
-    ({input}) => latest?.state.name !== 'checking' && input.scannedAt === latest?.scannedAt,
-  );
+  const waiting = latest && !latest.state.scan && latest.state.name !== 'checking';
+  const queued = queue.find(({input}) => waiting && input.scannedAt === latest.scannedAt);
   // Kept here, since the answer leaves the outbox once it has been seen.
-  if (latest && !latest.state.scan && queued?.answer)
-    setLatest({...latest, state: stateOfScan(queued.answer)});
+  if (latest && queued?.answer) setLatest({...latest, state: stateOfScan(queued.answer)});
 
   return {
     shown: latest && (queued ? {...latest, state: stateOfQueued(queued)} : latest),

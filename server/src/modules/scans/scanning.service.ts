@@ -36,7 +36,7 @@ export class ScanningService {
   constructor(
     private readonly clock: Clock,
     private readonly points: PointsService,
-private readonly scans: ScansService,
+    private readonly scans: ScansService,
   ) {}
 
   async record(actor: Actor, scan: NewScan): Promise<Scan> {
@@ -69,7 +69,10 @@ private readonly scans: ScansService,
     const {numberInDay} = found(inserted);
     // The refusal rolls everything back, which leaves the code unclaimed.
     if (numberInDay > limits.scansPerDay)
-      throw new Refusal('scan_limit_reached', {limit: limits.scansPerDay, dayEndsAt: this.scans.dayEndsAt()});
+      throw new Refusal('scan_limit_reached', {
+        limit: limits.scansPerDay,
+        dayEndsAt: this.scans.dayEndsAt(),
+      });
     return {...scan, product, numberInDay};
   }
 

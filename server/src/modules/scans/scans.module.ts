@@ -23,6 +23,5 @@ import {ScansService} from './scans.service.ts';
     ScanningService,
     ScansService,
   ],
-  exports: [ScansService],
 })
 export class ScansModule {}

@@ -17,9 +17,9 @@ function useInView(): boolean {
   return useIsFocused() && inFront;
 }
 
-type LiveViewProps = Omit<ViewfinderProps, 'torch'> & {hasTorch: boolean};
+type LiveViewProps = Omit<ViewfinderProps, 'torch'> & {hasTorch: boolean; brief: boolean};
 
-function LiveView({hasTorch, ...camera}: LiveViewProps) {
+function LiveView({hasTorch, brief, ...camera}: LiveViewProps) {
   const {t} = useTranslation();
   const {Viewfinder} = useDevice().scanner;
   const [torch, setTorch] = useState(false);
@@ -29,14 +29,16 @@ function LiveView({hasTorch, ...camera}: LiveViewProps) {
       <View className="absolute inset-0">
         <Viewfinder {...camera} torch={torch} />
       </View>
-      <View className="absolute inset-0 items-center justify-center gap-2 p-3">
-        <View className="max-h-52 w-52 flex-1 rounded-2xl border-[3px] border-on-brand-success" />
-        <View className="rounded-full bg-night px-3 py-0.5">
+      <View className="absolute inset-0 items-center justify-center p-4">
+        <View className="aspect-square h-full max-h-52 rounded-2xl border-[3px] border-on-brand-success" />
+      </View>
+      {!brief && (
+        <View className="absolute bottom-3 self-center rounded-full bg-night px-3 py-0.5">
           <Text variant="caption" tone="on-brand">
             {t('scans.camera.aim')}
           </Text>
         </View>
-      </View>
+      )}
       {hasTorch && (
         <View className="absolute right-2 top-2 rounded-md bg-night">
           <IconButton
@@ -120,6 +122,7 @@ export function CameraPane({brief, onRead}: CameraPaneProps) {
         <LiveView
           active={inView}
           hasTorch={hasTorch}
+          brief={brief}
           onRead={onRead}
           onError={() => setStopped(true)}
         />

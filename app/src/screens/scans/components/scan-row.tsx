@@ -1,3 +1,4 @@
+import type {ListedScan} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
 import {Row, type RowProps} from '../../../components';
 import {formatInstant} from '../../../utils/dates';
@@ -7,8 +8,8 @@ interface ScanRowProps extends Pick<RowProps, 'onPress' | 'children'> {
   code: string;
   scannedAt: string | number;
   state: ScanState;
-  /** Who scanned it, in an admin's list. */
-  by?: string;
+  /** Who scanned it and where, in an admin's list. */
+  by?: Pick<ListedScan, 'mechanicName' | 'regionName'>;
 }
 
 export function ScanRow({code, scannedAt, state: {name, scan}, by, ...row}: ScanRowProps) {
@@ -18,8 +19,8 @@ export function ScanRow({code, scannedAt, state: {name, scan}, by, ...row}: Scan
     <Row
       icon={icon}
       tone={tone}
-      overline={scan?.product?.partNumber}
-      title={by ?? scan?.product?.name ?? showCode(code)}
+      overline={[scan?.product?.partNumber, by?.regionName].filter(Boolean).join(' · ')}
+      title={by?.mechanicName ?? scan?.product?.name ?? showCode(code)}
       subtitle={formatInstant(scannedAt)}
       value={scan?.points ? t('scans.points', {count: scan.points}) : undefined}
       status={{label: t(`scans.states.${name}`), tone}}
