@@ -1,7 +1,7 @@
 import type {Bill} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
 import {Button} from './button';
-import {Photo} from './photo';
+import {PhotoDetail} from './photo-detail';
 
 interface BillFileProps {
   bill: Pick<Bill, 'fileUrl' | 'fileType'>;
@@ -20,6 +20,6 @@ export function BillFile({bill: {fileUrl, fileType}, onOpenPdf}: BillFileProps) 
       onPress={() => onOpenPdf(fileUrl)}
     />
   ) : (
-    <Photo source={fileUrl} size={120} label={t('ledger.billCopy')} />
+    <PhotoDetail source={fileUrl} label={t('ledger.billCopy')} />
   );
 }

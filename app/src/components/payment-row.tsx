@@ -10,7 +10,7 @@ export const modeIcons: Record<PaymentMode, IconName> = {
   cash: 'cash',
   bank_transfer: 'bank-outline',
   cheque: 'checkbook',
-  upi: 'cellphone-check',
+  upi: 'cellphone',
 };
 
 const statusTones = {

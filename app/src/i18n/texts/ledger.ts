@@ -16,10 +16,7 @@ export const ledger = {
     },
     entries: ['Bills and payments', 'बिल और पेमेंट'],
     empty: ['No entries yet', 'अभी कोई एंट्री नहीं'],
-    emptyHint: [
-      'Bills and verified payments will be listed here.',
-      'बिल और वेरिफ़ाई हुए पेमेंट यहाँ दिखेंगे।',
-    ],
+    emptyHint: ['Bills and payments will show here.', 'बिल और वेरिफ़ाई हुए पेमेंट यहाँ दिखेंगे।'],
     types: {
       bill: ['Bill', 'बिल'],
       payment: ['Payment', 'पेमेंट'],
@@ -37,6 +34,7 @@ export const ledger = {
     reversedNamed: ['{{name}} reversed', '{{name}} रिवर्स हुआ'],
     bouncedNamed: ['{{name}} bounced', '{{name}} बाउंस हुआ'],
     datedDue: ['{{day}} · due {{due}}', '{{day}} · ड्यू {{due}}'],
+    dueOn: ['Due {{day}}', 'ड्यू {{day}}'],
     balanceOf: ['Balance {{amount}}', 'बकाया {{amount}}'],
     advanceOf: ['Advance {{amount}}', 'एडवांस {{amount}}'],
     statement: ['Statement', 'स्टेटमेंट'],

@@ -5,7 +5,7 @@ export const payments = {
   texts: {
     title: ['Payments', 'पेमेंट'],
     record: ['Record payment', 'पेमेंट दर्ज करें'],
-    countsOnceVerified: ['The balance changes once it is verified', 'वेरिफ़ाई होने पर ही बकाया घटेगा'],
+    countsOnceVerified: ['It counts once it is verified', 'वेरिफ़ाई होने पर ही बकाया घटेगा'],
     recorded: ['Recorded. It now waits to be verified.', 'दर्ज हो गया। अब वेरिफ़ाई होना बाकी है।'],
     receipt: ['Receipt', 'रसीद'],
     recordedBy: ['Recorded by', 'किसने दर्ज किया'],

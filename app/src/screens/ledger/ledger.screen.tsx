@@ -15,6 +15,7 @@ import {QueuedPayments} from './components/queued-payments';
 import {RecordPaymentSheet} from './components/record-payment-sheet';
 import {StatementSheet} from './components/statement-sheet';
 import {ledgerRows} from './ledger-rows';
+import {useShop} from './shop';
 
 type OpenSheet =
   {name: 'statement'} | {name: 'payment'; bill?: LedgerLine} | {name: 'entry'; line: LedgerLine};
@@ -29,8 +30,7 @@ export function LedgerScreen({route: {params}}: ScreenProps<'Ledger' | 'Retailer
   const [sheet, setSheet] = useState<OpenSheet | undefined>(
     params?.pay ? {name: 'payment'} : undefined,
   );
-  const own = retailerId === user.id;
-  const shop = {retailerId, shopName: own ? undefined : ledger?.shopName};
+  const shop = useShop(retailerId, ledger);
   const close = () => setSheet(undefined);
   const openPayment = (id: string) => navigation.navigate('PaymentDetail', {id});
   const openLine = (line: LedgerLine) =>
@@ -38,7 +38,7 @@ export function LedgerScreen({route: {params}}: ScreenProps<'Ledger' | 'Retailer
 
   const header = (
     <>
-      {ledger && <BalanceCard ledger={ledger} named={!own} />}
+      {ledger && <BalanceCard ledger={ledger} named={!!shop.shopName} />}
       <ButtonPair
         secondary={{label: t('ledger.statement'), onPress: () => setSheet({name: 'statement'})}}
         primary={{label: t('payments.record'), onPress: () => setSheet({name: 'payment'})}}

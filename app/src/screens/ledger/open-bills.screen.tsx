@@ -5,25 +5,23 @@ import {Notice, PagedList, Row, Text} from '../../components';
 import {BalanceCard} from '../../components/dues-card';
 import {entryName} from '../../components/entry-name';
 import {usePaged} from '../../hooks/use-paged';
-import {useUser} from '../../hooks/use-session';
 import {ledgerApi} from '../../services/ledger.api';
 import {formatDay} from '../../utils/dates';
 import type {ScreenProps} from '../../utils/screen-props';
 import {entryLooks} from './components/ledger-row';
 import {QueuedPayments} from './components/queued-payments';
 import {RecordPaymentSheet} from './components/record-payment-sheet';
+import {useShop} from './shop';
 
 function OpenItemRow({item, onPay}: {item: OpenItem; onPay(): void}) {
   const {t} = useTranslation();
-  const {type, date, dueDate, debit, open, daysLate} = item;
-  const days = t('ledger.datedDue', {day: formatDay(date), due: formatDay(dueDate)});
+  const {type, dueDate, debit, open, daysLate} = item;
+  const due = t('ledger.dueOn', {day: formatDay(dueDate)});
   return (
     <Row
       {...entryLooks[type]}
       title={entryName(t, item)}
-      subtitle={
-        open < debit ? `${days}\n${t('ledger.leftOf', {amount: formatRupees(debit)})}` : days
-      }
+      subtitle={open < debit ? `${due}\n${t('ledger.leftOf', {amount: formatRupees(debit)})}` : due}
       value={formatRupees(open)}
       status={
         daysLate > 0
@@ -41,8 +39,8 @@ function OpenItemRow({item, onPay}: {item: OpenItem; onPay(): void}) {
 export function OpenBillsScreen({route}: ScreenProps<'OpenBills'>) {
   const {retailerId} = route.params;
   const {t} = useTranslation();
-  const own = useUser().id === retailerId;
   const {firstPage: ledger} = usePaged(ledgerApi.list, {retailerId});
+  const shop = useShop(retailerId, ledger);
   const openItems = usePaged(ledgerApi.openItems, {retailerId});
   const [paying, setPaying] = useState<OpenItem>();
   const pending = (ledger?.uncredited ?? [])
@@ -56,7 +54,7 @@ export function OpenBillsScreen({route}: ScreenProps<'OpenBills'>) {
         renderItem={item => <OpenItemRow item={item} onPay={() => setPaying(item)} />}
         header={
           <>
-            {ledger && <BalanceCard ledger={ledger} named={!own} />}
+            {ledger && <BalanceCard ledger={ledger} named={!!shop.shopName} />}
             {pending > 0 && (
               <Notice message={t('ledger.pendingNotCounted', {amount: formatRupees(pending)})} />
             )}
@@ -72,12 +70,7 @@ export function OpenBillsScreen({route}: ScreenProps<'OpenBills'>) {
         }}
       />
       {paying && (
-        <RecordPaymentSheet
-          retailerId={retailerId}
-          shopName={own ? undefined : ledger?.shopName}
-          bill={paying}
-          onClose={() => setPaying(undefined)}
-        />
+        <RecordPaymentSheet {...shop} bill={paying} onClose={() => setPaying(undefined)} />
       )}
     </>
   );

@@ -8,16 +8,15 @@ import {
   Card,
   Details,
   Notice,
-  Photo,
   QueryView,
   Row,
   Screen,
-  SectionTitle,
   StatusChip,
   Text,
 } from '../../components';
 import {PaymentReview} from '../../components/payment-review';
 import {paymentName, paymentStatus} from '../../components/payment-row';
+import {PhotoDetail} from '../../components/photo-detail';
 import {useRead} from '../../hooks/use-read';
 import {useUser} from '../../hooks/use-session';
 import {useWrite} from '../../hooks/use-write';
@@ -54,6 +53,9 @@ function Summary({payment}: {payment: Payment}) {
           {label: t('payments.recordedAt'), value: formatInstant(payment.createdAt)},
         ]}
       />
+      {!!payment.receiptUrl && (
+        <PhotoDetail source={payment.receiptUrl} label={t('payments.receipt')} />
+      )}
     </Card>
   );
 }
@@ -115,12 +117,6 @@ export function PaymentDetailScreen({route}: ScreenProps<'PaymentDetail'>) {
               />
             )}
             <Summary payment={payment} />
-            {!!payment.receiptUrl && (
-              <>
-                <SectionTitle title={t('payments.receipt')} />
-                <Photo source={payment.receiptUrl} size={120} label={t('payments.receipt')} />
-              </>
-            )}
             {role === 'admin' && (
               <PaymentReview payment={payment} onDecide={decide} onOpenPayment={openOther} />
             )}

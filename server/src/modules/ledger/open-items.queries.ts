@@ -36,7 +36,14 @@ export const listOpenItems = paged({
     const {id, sequence, type, refId, reference, reason, date, debit} = ledgerEntries;
     return db
       .select({
-        ...{id, sequence, type, refId, reference, reason, date, debit},
+        id,
+        sequence,
+        type,
+        refId,
+        reference,
+        reason,
+        date,
+        debit,
         dueDate: openItems.dueDate,
         open: openItems.open,
         daysLate: sql<number>`greatest(${daysLate(today)}, 0)`,

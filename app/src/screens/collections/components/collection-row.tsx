@@ -37,6 +37,7 @@ export function CollectionRow({collection, onOpen, onAddNote}: CollectionRowProp
         {!!phone && (
           <IconButton
             icon="phone-outline"
+            className="bg-accent-tint"
             label={t('collections.callNamed', {shopName})}
             onPress={() => Linking.openURL(`tel:${phone}`).catch(toast.failure)}
           />

@@ -1,4 +1,5 @@
 import {formatRupees, type LedgerLine} from '@brakeline/contract';
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -19,6 +20,7 @@ interface EntrySheetProps {
 
 export function EntrySheet({line, onPay, onClose}: EntrySheetProps) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {role} = useUser();
   const {openPath} = useOpenFile();
   const [reversing, setReversing] = useState(false);
@@ -63,7 +65,14 @@ export function EntrySheet({line, onPay, onClose}: EntrySheetProps) {
         ]}
       />
       {!!orderId && (
-        <Row icon="truck-outline" title={t('outbox.order.numbered', {number: line.orderNumber})} />
+        <Row
+          icon="truck-outline"
+          title={t('outbox.order.numbered', {number: line.orderNumber})}
+          onPress={() => {
+            onClose();
+            navigation.navigate('OrderDetail', {id: orderId});
+          }}
+        />
       )}
       <BillFile bill={line} onOpenPdf={openPath} />
     </Sheet>
