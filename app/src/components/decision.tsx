@@ -36,11 +36,19 @@ interface DecisionButtonsProps {
   rejectTitle: string;
   rejectSubtitle?: string;
   approveLabel?: string;
+  approveDisabled?: boolean;
   /** Rejects with a Failure, which is shown here. */
   onDecide(made: Decision): Promise<unknown>;
 }
 
-function Decider({id, rejectTitle, rejectSubtitle, approveLabel, onDecide}: DecisionButtonsProps) {
+function Decider({
+  id,
+  rejectTitle,
+  rejectSubtitle,
+  approveLabel,
+  approveDisabled,
+  onDecide,
+}: DecisionButtonsProps) {
   const {t} = useTranslation();
   const [rejecting, setRejecting] = useState(false);
   const [approving, setApproving] = useState(false);
@@ -59,7 +67,12 @@ function Decider({id, rejectTitle, rejectSubtitle, approveLabel, onDecide}: Deci
           disabled: approving,
           onPress: () => setRejecting(true),
         }}
-        primary={{label: approveLabel ?? t('common.approve'), busy: approving, onPress: approve}}
+        primary={{
+          label: approveLabel ?? t('common.approve'),
+          busy: approving,
+          disabled: approveDisabled,
+          onPress: approve,
+        }}
       />
       {rejecting && (
         <ReasonSheet

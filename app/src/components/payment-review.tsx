@@ -43,6 +43,7 @@ export function PaymentReview({payment, onDecide, onOpenPayment}: PaymentReviewP
       )}
       {status === 'pending_verification' && (
         <DecisionButtons
+          approveDisabled={isPostDated(payment)}
           id={id}
           rejectTitle={t('payments.reject')}
           rejectSubtitle={t('ledger.retailerSeesReason')}

@@ -7,6 +7,7 @@ export const sections = [
       ['OrderList', 'orders.title', 'truck-outline'],
       ['PaymentList', 'payments.title', 'cash-multiple'],
       ['Dues', 'collections.dues', 'cash-clock'],
+      ['CommissionList', 'commission.title', 'cash-check'],
     ],
   },
   {
@@ -18,6 +19,16 @@ export const sections = [
     ],
   },
   {
+    title: 'manage.sections.people',
+    tone: 'success',
+    links: [
+      ['Users', 'users.title', 'account-group-outline'],
+      ['MoveRetailers', 'users.move.title', 'account-switch-outline'],
+      ['Targets', 'commission.targets.title', 'target'],
+      ['CommissionRates', 'commission.rates.title', 'percent'],
+    ],
+  },
+  {
     title: 'manage.sections.loyalty',
     tone: 'violet',
     links: [
@@ -26,6 +37,14 @@ export const sections = [
       ['CounterfeitWatch', 'batches.watch.title', 'shield-search'],
       ['RewardRules', 'rewards.rules.title', 'star-cog-outline'],
       ['Incentives', 'rewards.incentives.title', 'gift-outline'],
+    ],
+  },
+  {
+    title: 'manage.sections.office',
+    tone: 'warning',
+    links: [
+      ['AuditTrail', 'audit.title', 'history'],
+      ['DeletionRequests', 'users.deletions.title', 'account-remove-outline'],
     ],
   },
 ] as const;
