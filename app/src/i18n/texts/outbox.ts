@@ -45,10 +45,6 @@ export const outbox = {
       ],
     },
     scan: {
-      genuine: ['Genuine', 'असली'],
-      duplicate: ['Already scanned', 'पहले स्कैन हो चुका'],
-      invalid: ['Not recognised', 'पहचान नहीं हुई'],
-      recalled: ['Recalled: do not fit', 'रिकॉल: न लगाएँ'],
       earned_one: [
         'Your queued scans earned {{count}} point.',
         'कतार वाले स्कैन से {{count}} पॉइंट मिला।',
@@ -76,10 +72,10 @@ export const outbox = {
       parts_one: ['{{count}} part', '{{count}} पार्ट'],
       parts_other: ['{{count}} parts', '{{count}} पार्ट'],
       review: ['Review changes', 'बदलाव देखें'],
-      changed: ['Prices have changed', 'दाम बदल गए हैं'],
+      changed: ['Prices have changed', 'रेट बदल गए हैं'],
       quantity: ['Quantity', 'मात्रा'],
-      oldPrice: ['Old price', 'पुराना दाम'],
-      newPrice: ['New price', 'नया दाम'],
+      oldPrice: ['Old price', 'पुराना रेट'],
+      newPrice: ['New price', 'नया रेट'],
       withdrawn: ['No longer sold', 'अब नहीं बिकता'],
       nothingLeft: [
         'None of these parts is sold any more, so the order cannot be placed.',

@@ -12,12 +12,17 @@ import {Row, Text, type RowProps, type Status} from '../../../components';
 import type {OutboxItem} from '../../../features/outbox.slice';
 import {formatInstant} from '../../../utils/dates';
 
-const resultTones = {genuine: 'success', duplicate: 'warning', invalid: 'danger'} as const;
+const verdicts = {
+  genuine: {words: 'scans.states.genuine', tone: 'success'},
+  duplicate: {words: 'scans.states.duplicate', tone: 'warning'},
+  invalid: {words: 'scans.states.unrecognised', tone: 'violet'},
+  recalled: {words: 'scans.doNotFit', tone: 'danger'},
+} as const;
 
-const verdictOf = (t: TFunction, {result, recalled}: Scan): Status => ({
-  label: t(`outbox.scan.${recalled ? 'recalled' : result}`),
-  tone: resultTones[result],
-});
+function verdictOf(t: TFunction, {result, recalled}: Scan): Status {
+  const {words, tone} = verdicts[recalled ? 'recalled' : result];
+  return {label: t(words), tone};
+}
 
 function summaryOf(t: TFunction, item: OutboxItem): RowProps {
   switch (item.kind) {
