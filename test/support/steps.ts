@@ -1,7 +1,8 @@
 import path from 'node:path';
 
 /** A tab's name ends in its badge's count, if it has one. */
-export const tab = (page, name) => page.getByRole('tab', {name: new RegExp(`^${name}(, \\d+)?$`)});
+export const tab = (page, name) =>
+  page.getByRole('tab', {name: new RegExp(`^${name}(, [\\d+]+)?$`)});
 
 export const openTab = (page, name) => tab(page, name).click();
 

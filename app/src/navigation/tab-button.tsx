@@ -25,7 +25,7 @@ export function TabButton({screen, selected, beside, onPress}: TabButtonProps) {
       // VoiceOver announces nothing for React Native's tab role.
       role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={selected}
-      aria-label={count > 0 ? `${label}, ${count}` : label}
+      aria-label={count > 0 ? `${label}, ${count > 99 ? '99+' : count}` : label}
       onPress={onPress}
       className={
         beside
