@@ -1,4 +1,4 @@
-import {formatPhone, formatRupees, type ListedDeletion} from '@brakeline/contract';
+import {formatPhone, type ListedDeletion} from '@brakeline/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button, Notice, Row} from '../../../components';
