@@ -16,7 +16,7 @@ const verdicts = {
   genuine: {words: 'scans.states.genuine', tone: 'success'},
   duplicate: {words: 'scans.states.duplicate', tone: 'warning'},
   invalid: {words: 'scans.states.unrecognised', tone: 'violet'},
-  recalled: {words: 'scans.states.recalled', tone: 'danger'},
+  recalled: {words: 'scans.headlines.recalled', tone: 'danger'},
 } as const;
 
 function verdictOf(t: TFunction, {result, recalled}: Scan): Status {
