@@ -1,9 +1,10 @@
-import {formatRupees} from '@brakeline/contract';
+import {exportRoutes, formatRupees} from '@brakeline/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipBar, FilterChips, PagedList, PickerFilter, Row, SearchBar} from '../../components';
 import {AgeingBar, DuesCard} from '../../components/dues-card';
+import {useExportButton} from '../../hooks/use-export-button';
 import {usePaged} from '../../hooks/use-paged';
 import {useRegionFilter} from '../../hooks/use-region-filter';
 import {collectionsApi} from '../../services/collections.api';
@@ -18,7 +19,9 @@ export function DuesScreen({route: {params = {}}}: ScreenProps<'Dues'>) {
   const [regionId, setRegionId] = useState(params.regionId);
   const regionFilter = useRegionFilter(regionId, setRegionId);
   const q = useDebounced(typed.trim()) || undefined;
-  const debtors = usePaged(collectionsApi.dues, {q, regionId, lateBy});
+  const filters = {q, regionId, lateBy};
+  const debtors = usePaged(collectionsApi.dues, filters);
+  useExportButton(exportRoutes.ageing, filters);
   const totals = debtors.firstPage;
 
   const header = (

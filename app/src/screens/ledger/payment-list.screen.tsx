@@ -1,4 +1,4 @@
-import {paymentStatuses} from '@brakeline/contract';
+import {exportRoutes, paymentStatuses} from '@brakeline/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +11,7 @@ import {
   SearchBar,
 } from '../../components';
 import {PaymentRow} from '../../components/payment-row';
+import {useExportButton} from '../../hooks/use-export-button';
 import {usePaged} from '../../hooks/use-paged';
 import {useRegionFilter} from '../../hooks/use-region-filter';
 import {paymentsApi} from '../../services/payments.api';
@@ -27,7 +28,9 @@ export function PaymentListScreen({route: {params = {}}}: ScreenProps<'PaymentLi
   const [regionId, setRegionId] = useState(params.regionId);
   const regionFilter = useRegionFilter(regionId, setRegionId);
   const q = useDebounced(typed.trim()) || undefined;
-  const payments = usePaged(paymentsApi.list, {q, status, regionId, ...days});
+  const filters = {q, status, regionId, ...days};
+  const payments = usePaged(paymentsApi.list, filters);
+  useExportButton(exportRoutes.payments, filters);
   return (
     <PagedList
       list={payments}

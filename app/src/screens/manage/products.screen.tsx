@@ -1,9 +1,10 @@
-import type {Product} from '@brakeline/contract';
+import {exportRoutes, type Product} from '@brakeline/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionRow, AddButton, FilterChips, PagedList, Photo, SearchBar} from '../../components';
 import {editableRow} from './editable-row';
+import {useExportButton} from '../../hooks/use-export-button';
 import {usePaged} from '../../hooks/use-paged';
 import {useWrite} from '../../hooks/use-write';
 import {productsApi} from '../../services/catalogue.api';
@@ -16,7 +17,9 @@ export function ProductsScreen() {
   const [typed, setTyped] = useState('');
   const [active, setActive] = useState<boolean>();
   const q = useDebounced(typed.trim());
-  const products = usePaged(productsApi.list, {q, active});
+  const filters = {q, active};
+  const products = usePaged(productsApi.list, filters);
+  useExportButton(exportRoutes.catalogue, filters);
   const [update] = useWrite(productsApi.update);
   const [adding, setAdding] = useState(false);
   const [editing, setEditing] = useState<Product>();

@@ -43,6 +43,7 @@ export const sections = [
     title: 'manage.sections.office',
     tone: 'warning',
     links: [
+      ['Spreadsheets', 'imports.title', 'file-table-outline'],
       ['AuditTrail', 'audit.title', 'history'],
       ['DeletionRequests', 'users.deletions.title', 'account-remove-outline'],
     ],

@@ -1,4 +1,10 @@
-import {formatRupees, orderStatuses, type Order, type OrderFilters} from '@brakeline/contract';
+import {
+  exportRoutes,
+  formatRupees,
+  orderStatuses,
+  type Order,
+  type OrderFilters,
+} from '@brakeline/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +17,7 @@ import {
   Row,
   SearchBar,
 } from '../../components';
+import {useExportButton} from '../../hooks/use-export-button';
 import {useRegionFilter} from '../../hooks/use-region-filter';
 import {usePaged} from '../../hooks/use-paged';
 import {useUser} from '../../hooks/use-session';
@@ -63,6 +70,7 @@ export function OrdersScreen({route}: ScreenProps<'OrderList'>) {
   const choose = (changes: OrderFilters) => setChosen({...chosen, ...changes});
   const filters = {...chosen, q: useDebounced(typed.trim())};
   const orders = usePaged(ordersApi.list, filters);
+  useExportButton(exportRoutes.orders, filters);
   const statuses = new Set([undefined, route.params?.status, ...orderStatuses]);
   const narrowed = !!(filters.q || filters.status);
 

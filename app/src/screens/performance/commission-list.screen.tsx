@@ -1,4 +1,4 @@
-import {type CommissionFilters, commissionStatuses} from '@brakeline/contract';
+import {exportRoutes, type CommissionFilters, commissionStatuses} from '@brakeline/contract';
 import {useNavigation} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useState} from 'react';
@@ -12,6 +12,7 @@ import {
   PagedList,
   PickerFilter,
 } from '../../components';
+import {useExportButton} from '../../hooks/use-export-button';
 import {useUserOptions} from '../../hooks/use-options';
 import {usePaged} from '../../hooks/use-paged';
 import {useRead} from '../../hooks/use-read';
@@ -40,6 +41,7 @@ export function CommissionListScreen({route: {params}}: ScreenProps<'CommissionL
   const ofSalesman = salesman && {...days, regionId, salesmanId: salesman.value};
   const filters = {...days, regionId, ...ofSalesman, status};
   const commissions = usePaged(commissionApi.list, filters);
+  useExportButton(exportRoutes.commission, filters);
   const {data: unpaid} = useRead(commissionApi.unpaid, ofSalesman ?? skipToken);
 
   const toolbar = (

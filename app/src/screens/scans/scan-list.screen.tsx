@@ -1,4 +1,4 @@
-import type {ListedScan} from '@brakeline/contract';
+import {exportRoutes, type ListedScan} from '@brakeline/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,6 +12,7 @@ import {
   Row,
   SearchBar,
 } from '../../components';
+import {useExportButton} from '../../hooks/use-export-button';
 import {useRegionFilter} from '../../hooks/use-region-filter';
 import {usePaged} from '../../hooks/use-paged';
 import {useRead} from '../../hooks/use-read';
@@ -50,6 +51,7 @@ export function ScanListScreen({route}: ScreenProps<'ScanList'>) {
   const [opened, setOpened] = useState<ListedScan>();
   const q = useDebounced(typed.trim()) || undefined;
   const list = usePaged(scansApi.list, {...filters, q});
+  useExportButton(exportRoutes.scans, {...filters, q});
 
   const change = (changes: typeof filters) => setFilters({...filters, ...changes});
   const regionFilter = useRegionFilter(filters.regionId, regionId => change({regionId}));

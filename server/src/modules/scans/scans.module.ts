@@ -23,5 +23,6 @@ import {ScansService} from './scans.service.ts';
     ScanningService,
     ScansService,
   ],
+  exports: [ScansService],
 })
 export class ScansModule {}
