@@ -43,6 +43,11 @@ test('a salesman reminds a shop, notes a promise offline and collects', async ({
   await press(shared, 'Close');
 
   await page.context().setOffline(true);
+  await page.getByRole('button', {name: 'Outbox: Offline'}).waitFor();
+  await press(page, `Remind ${shopName}`);
+  await expect(shared).toContainText(/When I last checked.*\s+Total: ₹40,050 \(₹4,200 overdue\)/);
+  await press(shared, 'Close');
+
   await press(page, `Add note for ${shopName}`);
   await type(page, 'Note', 'Cash will be ready by evening');
   await pickDay(page, 'Next contact', dayFromToday());

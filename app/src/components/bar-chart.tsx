@@ -13,8 +13,6 @@ interface BarChartProps {
   label: string;
   /** `caption` is the value as it is written above its bar. */
   bars: readonly {label: string; value: number; caption: string}[];
-  /** The index of the bar that stands out; the last by default. */
-  highlight?: number;
 }
 
 function barPath(middle: number, width: number, height: number) {
@@ -24,7 +22,7 @@ function barPath(middle: number, width: number, height: number) {
 }
 
 /** Where bars are too many to name, some are labelled and the tallest has its caption. */
-export function BarChart({label, bars, highlight = bars.length - 1}: BarChartProps) {
+export function BarChart({label, bars}: BarChartProps) {
   const {colors} = useTheme();
   const [width, setWidth] = useState(0);
   const slot = width / bars.length;
@@ -64,7 +62,7 @@ export function BarChart({label, bars, highlight = bars.length - 1}: BarChartPro
             key={middle}
             d={barPath(middle, Math.min(slot * 0.6, 48), height)}
             fill={colors.accent}
-            opacity={index === highlight ? 1 : 0.45}
+            opacity={index === bars.length - 1 ? 1 : 0.45}
           />
         ))}
       </Svg>

@@ -27,6 +27,19 @@ export function useConfirm() {
   return confirm;
 }
 
+export function useConfirmDiscard() {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('common.form.discardTitle'),
+      message: t('common.form.discardMessage'),
+      confirmLabel: t('common.form.discard'),
+      cancelLabel: t('common.form.keepEditing'),
+      danger: true,
+    });
+}
+
 function ConfirmSheet({title, message, confirmLabel, cancelLabel, icon, danger, answer}: Asked) {
   const {t} = useTranslation();
   return (

@@ -35,7 +35,6 @@ interface DecisionButtonsProps {
   /** Heads the reason sheet: "Reject payment", over "The retailer will see your reason". */
   rejectTitle: string;
   rejectSubtitle?: string;
-  approveLabel?: string;
   approveDisabled?: boolean;
   /** Rejects with a Failure, which is shown here. */
   onDecide(made: Decision): Promise<unknown>;
@@ -45,7 +44,6 @@ function Decider({
   id,
   rejectTitle,
   rejectSubtitle,
-  approveLabel,
   approveDisabled,
   onDecide,
 }: DecisionButtonsProps) {
@@ -68,7 +66,7 @@ function Decider({
           onPress: () => setRejecting(true),
         }}
         primary={{
-          label: approveLabel ?? t('common.approve'),
+          label: t('common.approve'),
           busy: approving,
           disabled: approveDisabled,
           onPress: approve,

@@ -12,7 +12,10 @@ type Content = ComponentProps<typeof Notice> & {onPress?(): void};
 /** Toasts hang under the header, so that Back stays in reach. */
 const BELOW_HEADER = 68;
 
+let showing: Content | undefined;
+
 function show(content: Content) {
+  showing = content;
   const brief = content.tone === 'success';
   Toast.show({type: 'notice', props: content, visibilityTime: brief ? 3000 : 7000});
   AccessibilityInfo.announceForAccessibility(content.message);
@@ -25,12 +28,18 @@ const hideAnd = (act: () => void) => () => {
 
 export const toast = {
   success: (message: string) => show({tone: 'success', message}),
+  queued: () =>
+    show({tone: 'accent', icon: 'cloud-upload-outline', message: i18n.t('outbox.queued')}),
   failure: (error: unknown, retry?: () => void) =>
     show({
       tone: 'danger',
       message: failureText(error),
       action: retry && {label: i18n.t('common.retry'), onPress: hideAnd(retry)},
     }),
+  /** Takes a failure's toast down early, unless another has replaced it. */
+  withdraw(error: unknown) {
+    if (showing?.message === failureText(error)) Toast.hide();
+  },
   message: ({onPress, ...content}: Omit<Content, 'action'>) =>
     show({tone: 'accent', icon: 'bell-outline', ...content, onPress: onPress && hideAnd(onPress)}),
 };

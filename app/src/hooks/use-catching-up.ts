@@ -1,6 +1,6 @@
 import {systemRoutes} from '@brakeline/contract';
-import NetInfo from '@react-native-community/netinfo';
-import {useEffect} from 'react';
+import NetInfo, {useNetInfo} from '@react-native-community/netinfo';
+import {useEffect, useEffectEvent} from 'react';
 import {AppState} from 'react-native';
 import {toast} from '../components/toast';
 import {reachChanged, readsRetried} from '../features/connection.slice';
@@ -53,10 +53,17 @@ export function useCatchingUp() {
   }, [catchUp, client]);
 }
 
+/** A device that knows it has no network says so in its header, and catches up by itself. */
 export function useRetryToast() {
   const dispatch = useAppDispatch();
   const failure = useAppSelector(state => state.connection.failedRead);
+  const {isConnected} = useNetInfo();
+  const offerRetry = useEffectEvent(() => {
+    if (isConnected) toast.failure(failure, () => dispatch(readsRetried()));
+  });
   useEffect(() => {
-    if (failure) toast.failure(failure, () => dispatch(readsRetried()));
-  }, [dispatch, failure]);
+    if (!failure) return undefined;
+    offerRetry();
+    return () => toast.withdraw(failure);
+  }, [failure]);
 }

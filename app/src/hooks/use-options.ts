@@ -32,3 +32,6 @@ export const useUserOptions = (filters: UserFilters) =>
 
 export const useSalesmanOptions = (q: string) =>
   useUserOptions({q, role: 'salesman', status: 'active'});
+
+/** One who has left may still have retailers, or be owed commission. */
+export const useAnySalesmanOptions = (q: string) => useUserOptions({q, role: 'salesman'});

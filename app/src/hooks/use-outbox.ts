@@ -16,6 +16,17 @@ export function useOutboxItems<Kind extends OutboxKind = OutboxKind>(kind?: Kind
   );
 }
 
+/** Newest first. One whose reply was lost has `arrived` and is still in the outbox, but shows once. */
+export function useUnsent<Kind extends OutboxKind>(
+  kind: Kind,
+  arrived: readonly {clientId: string | null}[] = [],
+) {
+  const onServer = new Set(arrived.map(({clientId}) => clientId));
+  return useOutboxItems(kind)
+    .filter(({state, clientId}) => state !== 'sent' && !onServer.has(clientId))
+    .reverse();
+}
+
 export function useOutboxCounts() {
   const counts = {waiting: 0, refused: 0, sent: 0};
   for (const {state} of useOutboxItems()) counts[state] += 1;

@@ -9,3 +9,12 @@ export interface Paged<Item> {
   loadMore(): void;
   refresh(): void;
 }
+
+export type Refreshable = Pick<Paged<unknown>, 'error' | 'refreshing' | 'refresh'>;
+
+/** Gives a screen's several reads one failure notice, one Retry and one pull to refresh. */
+export const together = (...reads: Refreshable[]) => ({
+  error: reads.find(read => read.error)?.error,
+  refreshing: reads.some(read => read.refreshing),
+  refresh: () => Promise.all(reads.map(read => read.refresh())),
+});

@@ -3,6 +3,8 @@ import {Linking} from 'react-native';
 import {Button} from '../button';
 import {toast} from '../toast';
 
+export const dial = (phone: string) => Linking.openURL(`tel:${phone}`).catch(toast.failure);
+
 export function CallButton({phone, className}: {phone: string | null; className?: string}) {
   const {t} = useTranslation();
   if (!phone) return null;
@@ -12,7 +14,7 @@ export function CallButton({phone, className}: {phone: string | null; className?
       icon="phone-outline"
       className={className}
       label={t('retailers.call')}
-      onPress={() => Linking.openURL(`tel:${phone}`).catch(toast.failure)}
+      onPress={() => dial(phone)}
     />
   );
 }

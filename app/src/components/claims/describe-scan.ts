@@ -1,13 +1,13 @@
-import {formatPackCode, type LinkedScan, readPackCode} from '@brakeline/contract';
+import type {LinkedScan} from '@brakeline/contract';
 import {i18n} from '../../i18n';
 import {formatInstant} from '../../utils/dates';
+import {showCode, verdictOf} from '../scans/verdict';
 
-export function describeScan({code, result, recalled, product, scannedAt}: LinkedScan) {
-  const printed = readPackCode(code) ? formatPackCode(code) : code;
-  const whyInvalid = recalled ? 'recalled' : 'unrecognised';
-  const outcome = i18n.t(`scans.states.${result === 'invalid' ? whyInvalid : result}`);
+export function describeScan(scan: LinkedScan) {
+  const {code, product, scannedAt} = scan;
+  const outcome = i18n.t(`scans.states.${verdictOf(scan)}`);
   return {
     label: product ? `${product.partNumber} · ${outcome}` : outcome,
-    detail: `${formatInstant(scannedAt)} · ${printed}`,
+    detail: `${formatInstant(scannedAt)} · ${showCode(code)}`,
   };
 }

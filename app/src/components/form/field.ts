@@ -28,8 +28,6 @@ export interface TypedField<Name = string> extends Common<Name> {
   placeholder?: string;
   /** A unit after the text, such as `%`. */
   suffix?: string;
-  /** Gives a number a keyboard with a minus sign. */
-  signed?: boolean;
   input?: Omit<TextInputProps, 'value' | 'onChangeText' | 'aria-label'>;
 }
 

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import type * as z from 'zod';
 import {Button} from '../button';
 import {ButtonPair} from '../button-pair';
-import {useConfirm} from '../confirm';
+import {useConfirmDiscard} from '../confirm';
 import {Notice} from '../notice';
 import {Sheet, type SheetHeading} from '../sheet';
 import {Text} from '../text';
@@ -25,18 +25,9 @@ export function FormSheet<Schema extends z.ZodObject>({
   ...config
 }: FormConfig<Schema> & SheetHeading) {
   const {t} = useTranslation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const form = useFieldForm(config, onClose);
   const mayHideError = form.invalid && form.entries.filter(Boolean).length > FIELDS_IN_VIEW;
-
-  const confirmDiscard = () =>
-    confirm({
-      title: t('common.form.discardTitle'),
-      message: t('common.form.discardMessage'),
-      confirmLabel: t('common.form.discard'),
-      cancelLabel: t('common.form.keepEditing'),
-      danger: true,
-    });
 
   async function close() {
     if (form.sending) return;

@@ -24,7 +24,7 @@ type TypedControlProps = ControlProps<TypedField, string | number> &
   Pick<InputProps, 'ref' | 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'>;
 
 export function TypedControl({field, value, onChange, ...input}: TypedControlProps) {
-  const {kind, label, placeholder, suffix, signed} = field;
+  const {kind, label, placeholder, suffix} = field;
   const isPlainNumber = (typed: string) => kind === 'whole' && /^(0|-?[1-9]\d{0,14})$/.test(typed);
   return (
     <Input
@@ -49,8 +49,6 @@ export function TypedControl({field, value, onChange, ...input}: TypedControlPro
       }
       {...input}
       {...keyboards[kind]}
-      // The iPhone's number pads have no minus sign.
-      {...(signed && {inputMode: undefined, keyboardType: 'numbers-and-punctuation'})}
       {...field.input}
     />
   );

@@ -2,7 +2,7 @@ import {useContext, useRef, useState} from 'react';
 import type {LocalFile} from '../../device/device';
 import {MediaContext} from '../media.context';
 
-export interface UploadState {
+interface UploadState {
   status: 'sending' | 'sent' | 'failed';
   share?: number;
   error?: unknown;

@@ -27,6 +27,10 @@ export const collections = {
         'Namaste, {{shopName}}. These bills are open on your Brakeline account:',
         'नमस्ते, {{shopName}}। आपके Brakeline खाते में ये बिल बाकी हैं:',
       ],
+      lastSeen: [
+        'Namaste, {{shopName}}. When I last checked, this was open on your Brakeline account.',
+        'नमस्ते, {{shopName}}। पिछली बार देखने पर आपके Brakeline खाते में इतना बाकी था।',
+      ],
       line: ['• {{name}}: {{amount}}, due {{due}}', '• {{name}}: {{amount}}, ड्यू {{due}}'],
       total: ['Total: {{amount}}', 'कुल: {{amount}}'],
       closing: [

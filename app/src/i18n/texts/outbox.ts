@@ -22,7 +22,7 @@ export const outbox = {
     sendNow: ['Send now', 'अभी भेजें'],
     sendAgain: ['Send again', 'फिर भेजें'],
     nowSent: ['It has reached the company.', 'यह कंपनी तक पहुँच गया।'],
-    queuedAgain: ['Queued. It will go as soon as it can.', 'कतार में है। मौका मिलते ही चला जाएगा।'],
+    queued: ['Queued. It will go as soon as it can.', 'कतार में है। मौका मिलते ही चला जाएगा।'],
     states: {
       waiting: ['Queued', 'कतार में'],
       refused: ['Not sent', 'नहीं गया'],

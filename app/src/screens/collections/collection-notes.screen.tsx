@@ -20,9 +20,7 @@ export function CollectionNotesScreen({route}: ScreenProps<'CollectionNotes'>) {
   const [adding, setAdding] = useState(false);
   const {firstPage: ledger} = usePaged(ledgerApi.list, {retailerId});
   const notes = usePaged(collectionsApi.notes, {retailerId});
-  const unsent = useUnsentNotes(retailerId).filter(
-    item => !notes.items?.some(({clientId}) => clientId === item.clientId),
-  );
+  const unsent = useUnsentNotes(retailerId, notes.items);
   const addNote = {
     label: t('collections.addNote'),
     icon: 'plus',

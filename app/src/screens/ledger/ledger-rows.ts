@@ -1,6 +1,6 @@
 import type {LedgerLine, Payment} from '@brakeline/contract';
 
-export type LedgerRow = LedgerLine | Payment;
+type LedgerRow = LedgerLine | Payment;
 
 const dayOf = (row: LedgerRow) => ('paidOn' in row ? row.paidOn : row.date);
 

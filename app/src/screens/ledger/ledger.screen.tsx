@@ -11,7 +11,7 @@ import type {ScreenProps} from '../../utils/screen-props';
 import {AddEntry} from './components/add-entry';
 import {EntrySheet} from './components/entry-sheet';
 import {LineRow, UncreditedRow} from './components/ledger-row';
-import {QueuedPayments} from './components/queued-payments';
+import {UnsentPayments} from './components/unsent-payments';
 import {RecordPaymentSheet} from './components/record-payment-sheet';
 import {StatementSheet} from './components/statement-sheet';
 import {ledgerRows} from './ledger-rows';
@@ -50,7 +50,7 @@ export function LedgerScreen({route: {params}}: ScreenProps<'Ledger' | 'Retailer
           onPress: () => navigation.navigate('OpenBills', {retailerId}),
         }}
       />
-      <QueuedPayments retailerId={retailerId} arrived={ledger?.uncredited} />
+      <UnsentPayments retailerId={retailerId} arrived={ledger?.uncredited} />
     </>
   );
 

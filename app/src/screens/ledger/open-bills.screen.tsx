@@ -3,13 +3,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice, PagedList, Row, Text} from '../../components';
 import {BalanceCard} from '../../components/dues-card';
-import {entryName} from '../../components/entry-name';
+import {entryName} from '../../components/ledger/entry-name';
 import {usePaged} from '../../hooks/use-paged';
 import {ledgerApi} from '../../services/ledger.api';
 import {formatDay} from '../../utils/dates';
 import type {ScreenProps} from '../../utils/screen-props';
 import {entryLooks} from './components/ledger-row';
-import {QueuedPayments} from './components/queued-payments';
+import {UnsentPayments} from './components/unsent-payments';
 import {RecordPaymentSheet} from './components/record-payment-sheet';
 import {useShop} from './shop';
 
@@ -58,7 +58,7 @@ export function OpenBillsScreen({route}: ScreenProps<'OpenBills'>) {
             {pending > 0 && (
               <Notice message={t('ledger.pendingNotCounted', {amount: formatRupees(pending)})} />
             )}
-            <QueuedPayments retailerId={retailerId} arrived={ledger?.uncredited} />
+            <UnsentPayments retailerId={retailerId} arrived={ledger?.uncredited} />
             {!!openItems.items?.length && <Text variant="caption">{t('ledger.chooseToPay')}</Text>}
           </>
         }

@@ -14,8 +14,8 @@ import {
   StatusChip,
   Text,
 } from '../../components';
-import {PaymentReview} from '../../components/payment-review';
-import {paymentName, paymentStatus} from '../../components/payment-row';
+import {PaymentReview} from '../../components/payments/payment-review';
+import {paymentName, paymentStatus} from '../../components/payments/payment-row';
 import {PhotoDetail} from '../../components/photo-detail';
 import {useRead} from '../../hooks/use-read';
 import {useUser} from '../../hooks/use-session';

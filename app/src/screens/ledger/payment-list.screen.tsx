@@ -10,7 +10,7 @@ import {
   PickerFilter,
   SearchBar,
 } from '../../components';
-import {PaymentRow} from '../../components/payment-row';
+import {PaymentRow} from '../../components/payments/payment-row';
 import {useExportButton} from '../../hooks/use-export-button';
 import {usePaged} from '../../hooks/use-paged';
 import {useRegionFilter} from '../../hooks/use-region-filter';

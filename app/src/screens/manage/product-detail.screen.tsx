@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionRow, EmptyState, Photo, QueryView, Screen, SectionTitle} from '../../components';
+import {together} from '../../utils/paged';
 import {editableRow} from './editable-row';
 import {useRead} from '../../hooks/use-read';
 import {useWrite} from '../../hooks/use-write';
@@ -38,7 +39,6 @@ export function ProductDetailScreen({
   const productRead = useRead(productsApi.get, {id});
   const regionsRead = useRead(regionsApi.all, {});
   const pricesRead = useRead(pricesApi.all, {productId: id});
-  const reads = [productRead, regionsRead, pricesRead];
   const all = {
     data: productRead.data &&
       regionsRead.data &&
@@ -47,9 +47,7 @@ export function ProductDetailScreen({
         regions: regionsRead.data,
         prices: pricesRead.data,
       },
-    error: reads.find(read => read.error)?.error,
-    refreshing: reads.some(read => read.refreshing),
-    refresh: () => Promise.all(reads.map(read => read.refresh())),
+    ...together(productRead, regionsRead, pricesRead),
   };
 
   return (

@@ -3,6 +3,7 @@ import {PagedList} from '../../components';
 import {usePaged} from '../../hooks/use-paged';
 import {useRead} from '../../hooks/use-read';
 import {commissionApi, targetsApi} from '../../services/commission.api';
+import {together} from '../../utils/paged';
 import {CommissionRow} from './components/commission-row';
 import {PerformanceSummary} from './components/performance-summary';
 
@@ -15,8 +16,7 @@ export function PerformanceScreen() {
       list={{
         ...commissions,
         items: summary.data && commissions.items,
-        error: summary.error ?? commissions.error,
-        refresh: () => Promise.all([summary.refresh(), commissions.refresh()]),
+        ...together(summary, commissions),
       }}
       header={summary.data && <PerformanceSummary {...summary.data} />}
       keyOf={commission => commission.id}

@@ -5,7 +5,7 @@ import {FilterChips} from '../../components';
 import {useRead} from '../../hooks/use-read';
 import {useUser} from '../../hooks/use-session';
 import {pointsApi} from '../../services/rewards.api';
-import {BalanceCard} from './components/balance-card';
+import {PointsCard} from './components/points-card';
 import {ClaimList} from './components/claim-list';
 import {IncentiveGrid} from './components/incentive-grid';
 import {PointsHistory} from './components/points-history';
@@ -20,7 +20,7 @@ export function RewardsScreen() {
 
   const header = (
     <>
-      <BalanceCard
+      <PointsCard
         account={account.data}
         action={{
           label: t('claims.new'),

@@ -5,7 +5,7 @@ import {useRead} from '../../hooks/use-read';
 import {pointsApi} from '../../services/rewards.api';
 import type {ScreenProps} from '../../utils/screen-props';
 import {AdjustSheet} from './components/adjust-sheet';
-import {BalanceCard} from './components/balance-card';
+import {PointsCard} from './components/points-card';
 import {PointsHistory} from './components/points-history';
 
 export function UserPointsScreen({route}: ScreenProps<'UserPoints'>) {
@@ -17,7 +17,7 @@ export function UserPointsScreen({route}: ScreenProps<'UserPoints'>) {
   const header = (
     <>
       <Text variant="title">{account.data?.userName}</Text>
-      <BalanceCard
+      <PointsCard
         account={account.data}
         action={{
           label: t('points.adjust.action'),

@@ -3,8 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SearchBar} from '../../components';
-import type {OutboxItem} from '../../features/outbox.slice';
-import {useOutboxItems} from '../../hooks/use-outbox';
+import {useOutboxItems, useUnsent} from '../../hooks/use-outbox';
 import {useDebounced} from '../../utils/use-debounced';
 import {CheckedNotice} from './components/checked-notice';
 import {SendTomorrowButton} from './components/next-steps';
@@ -13,9 +12,9 @@ import {ResultChips} from './components/result-chips';
 import {ScanRow} from './components/scan-row';
 import {stateOfQueued} from './scan-state';
 
-function Queue({items}: {items: OutboxItem<'scan'>[]}) {
+function Queue() {
   const navigation = useNavigation();
-  const unsent = items.filter(({state}) => state !== 'sent').reverse();
+  const unsent = useUnsent('scan');
   return (
     <>
       <CheckedNotice />
@@ -48,7 +47,7 @@ export function HistoryScreen() {
           <ResultChips value={result} onChange={setResult} />
         </>
       }
-      header={queue.length > 0 && !q && !result && <Queue items={queue} />}
+      header={queue.length > 0 && !q && !result && <Queue />}
     />
   );
 }

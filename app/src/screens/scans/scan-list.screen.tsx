@@ -12,6 +12,7 @@ import {
   Row,
   SearchBar,
 } from '../../components';
+import {showCode, verdictOf} from '../../components/scans/verdict';
 import {useExportButton} from '../../hooks/use-export-button';
 import {useRegionFilter} from '../../hooks/use-region-filter';
 import {usePaged} from '../../hooks/use-paged';
@@ -23,7 +24,6 @@ import {useDebounced} from '../../utils/use-debounced';
 import {ResultChips} from './components/result-chips';
 import {ScanRow} from './components/scan-row';
 import {ScanSheet} from './components/scan-sheet';
-import {showCode, verdictOf} from './scan-state';
 
 const stateAtTheTime = (scan: ListedScan) => ({name: verdictOf(scan), scan});
 

@@ -1,13 +1,11 @@
-import {formatPackCode, limits, readPackCode, type Scan} from '@brakeline/contract';
+import {limits, type Scan} from '@brakeline/contract';
 import type {IconName} from '../../components';
+import {verdictLooks, verdictOf, type Verdict} from '../../components/scans/verdict';
 import type {OutboxItem} from '../../features/outbox.slice';
 import {failureText, i18n} from '../../i18n';
 import type {Tone} from '../../theme';
 import {formatInstant} from '../../utils/dates';
 import {isFailure} from '../../utils/failure';
-
-export const verdicts = ['genuine', 'duplicate', 'unrecognised', 'recalled'] as const;
-export type Verdict = (typeof verdicts)[number];
 
 /** How far a scan has come: the server's verdict, or why there is none yet. */
 export type ScanState =
@@ -16,21 +14,13 @@ export type ScanState =
   | {name: 'failed'; failure: unknown; scan?: undefined};
 
 export const looks: Record<ScanState['name'], {tone: Tone; icon: IconName}> = {
-  genuine: {tone: 'success', icon: 'shield-check'},
-  duplicate: {tone: 'warning', icon: 'content-copy'},
-  unrecognised: {tone: 'violet', icon: 'help-rhombus'},
-  recalled: {tone: 'danger', icon: 'hand-back-right'},
+  ...verdictLooks,
   checking: {tone: 'accent', icon: 'magnify-scan'},
   queued: {tone: 'info', icon: 'cloud-upload-outline'},
   limit: {tone: 'muted', icon: 'timer-sand-complete'},
   tomorrow: {tone: 'info', icon: 'calendar-arrow-right'},
   failed: {tone: 'muted', icon: 'alert-circle-outline'},
 };
-
-export function verdictOf({result, recalled}: Scan): Verdict {
-  if (result !== 'invalid') return result;
-  return recalled ? 'recalled' : 'unrecognised';
-}
 
 /** A recall outranks whatever the scan came to at the time. */
 export const stateOfScan = (scan: Scan & {batchRecalled?: boolean}): ScanState => ({
@@ -71,6 +61,3 @@ export function adviceOf(state: ScanState): string | undefined {
       return i18n.t(`scans.advice.${state.name}`, {limit: limits.scansPerDay});
   }
 }
-
-/** A pack code in fours, and any other text as it was read. */
-export const showCode = (text: string) => (readPackCode(text) ? formatPackCode(text) : text);

@@ -3,15 +3,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, FloatingBar, PagedList, PickerFilter, SearchBar} from '../../components';
-import {useUserOptions} from '../../hooks/use-options';
+import {useAnySalesmanOptions} from '../../hooks/use-options';
 import {useRead} from '../../hooks/use-read';
 import {searchShops} from '../../hooks/use-shops';
 import {retailersApi, usersApi} from '../../services/users.api';
 import type {ScreenProps} from '../../utils/screen-props';
 import {MoveSheet} from './components/move-sheet';
 import {ShopChoice} from './components/shop-choice';
-
-const useAnySalesmanOptions = (q: string) => useUserOptions({q, role: 'salesman'});
 
 export function MoveRetailersScreen({route}: ScreenProps<'MoveRetailers'>) {
   const {t} = useTranslation();

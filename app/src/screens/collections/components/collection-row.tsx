@@ -1,7 +1,8 @@
 import {formatRupees, type Collection} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
-import {Linking, View} from 'react-native';
-import {Button, IconButton, Row, toast} from '../../../components';
+import {View} from 'react-native';
+import {Button, IconButton, Row} from '../../../components';
+import {dial} from '../../../components/accounts/call-button';
 import {AgeingBar} from '../../../components/dues-card';
 import {Note, useUnsentNotes} from './note';
 import {RemindButton} from './remind-button';
@@ -39,10 +40,10 @@ export function CollectionRow({collection, onOpen, onAddNote}: CollectionRowProp
             icon="phone-outline"
             className="bg-accent-tint"
             label={t('collections.callNamed', {shopName})}
-            onPress={() => Linking.openURL(`tel:${phone}`).catch(toast.failure)}
+            onPress={() => dial(phone)}
           />
         )}
-        {owed > 0 && <RemindButton retailerId={retailerId} shopName={shopName} />}
+        {owed > 0 && <RemindButton debtor={collection} />}
         <Button
           variant="tint"
           className="grow"

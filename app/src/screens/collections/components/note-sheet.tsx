@@ -19,7 +19,7 @@ export function NoteSheet({retailerId, shopName, onClose}: NoteSheetProps) {
   async function save({clientId, ...note}: NewFollowUp) {
     const {status} = await outbox.submit('followUp', note, {shopName});
     if (status === 'sent') toast.success(t('common.saved'));
-    else toast.message({icon: 'cloud-upload-outline', message: t('outbox.queuedAgain')});
+    else toast.queued();
   }
 
   return (

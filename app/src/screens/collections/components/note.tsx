@@ -1,15 +1,15 @@
+import type {FollowUp} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {StatusChip, Text} from '../../../components';
+import {outboxStatus} from '../../../components/outbox/unsent-row';
 import type {OutboxItem} from '../../../features/outbox.slice';
-import {useOutboxItems} from '../../../hooks/use-outbox';
+import {useUnsent} from '../../../hooks/use-outbox';
 import {formatDay} from '../../../utils/dates';
 
 /** A retailer's notes that are still on this device, newest first. */
-export const useUnsentNotes = (retailerId: string) =>
-  useOutboxItems('followUp')
-    .filter(({state, input}) => state !== 'sent' && input.retailerId === retailerId)
-    .reverse();
+export const useUnsentNotes = (retailerId: string, arrived?: FollowUp[]) =>
+  useUnsent('followUp', arrived).filter(({input}) => input.retailerId === retailerId);
 
 interface NoteProps {
   note: string;
@@ -26,12 +26,7 @@ export function Note({note, nextDate, state, numberOfLines}: NoteProps) {
       <Text numberOfLines={numberOfLines}>{note}</Text>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="small">{t('collections.nextContactOn', {day: formatDay(nextDate)})}</Text>
-        {state && (
-          <StatusChip
-            label={t(`outbox.states.${state}`)}
-            tone={state === 'refused' ? 'danger' : 'warning'}
-          />
-        )}
+        {state && <StatusChip {...outboxStatus(t, state)} />}
       </View>
     </View>
   );

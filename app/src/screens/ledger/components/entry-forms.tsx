@@ -2,7 +2,7 @@ import {billRoutes, ledgerRoutes} from '@brakeline/contract';
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {FormSheet, Notice, type FieldsOf, type SheetHeading} from '../../../components';
-import {billErrorFields, billFields, newBillValues} from '../../../components/bill-fields';
+import {billErrorFields, billFields, newBillValues} from '../../../components/ledger/bill-fields';
 import {useWrite} from '../../../hooks/use-write';
 import {ledgerApi} from '../../../services/ledger.api';
 import {today} from '../../../utils/dates';

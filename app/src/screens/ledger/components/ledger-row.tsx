@@ -7,8 +7,8 @@ import {
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {Row, type IconName, type Status} from '../../../components';
-import {entryName} from '../../../components/entry-name';
-import {paymentName, PaymentRow} from '../../../components/payment-row';
+import {entryName} from '../../../components/ledger/entry-name';
+import {paymentName, PaymentRow} from '../../../components/payments/payment-row';
 import type {Tone} from '../../../theme';
 import {formatDay, today} from '../../../utils/dates';
 

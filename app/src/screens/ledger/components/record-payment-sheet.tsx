@@ -1,7 +1,11 @@
 import {paymentRoutes, toDecimal, type NewPayment, type OpenItem} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
 import {FormSheet, toast} from '../../../components';
-import {paymentErrorFields, paymentFields} from '../../../components/payment-fields';
+import {
+  paymentErrorFields,
+  paymentFields,
+  receiptField,
+} from '../../../components/payments/payment-fields';
 import type {LocalFile} from '../../../device/device';
 import {useOutbox} from '../../../hooks/use-outbox';
 import {today} from '../../../utils/dates';
@@ -19,8 +23,7 @@ export function RecordPaymentSheet({retailerId, shopName, bill, onClose}: Record
 
   async function record({clientId, ...payment}: NewPayment, [photo]: LocalFile[]) {
     const outcome = await outbox.submit('payment', payment, {shopName, photo});
-    if (outcome.status === 'queued')
-      return toast.message({icon: 'cloud-upload-outline', message: t('outbox.queuedAgain')});
+    if (outcome.status === 'queued') return toast.queued();
     const {status, likelyRepeatOf} = outcome.answer;
     if (status !== 'verified') return toast.success(t('payments.recorded'));
     if (!likelyRepeatOf) return toast.success(t('payments.decided.approve'));
@@ -46,17 +49,7 @@ export function RecordPaymentSheet({retailerId, shopName, bill, onClose}: Record
         billId: bill?.refId,
         amount: bill && toDecimal(bill.open),
       }}
-      fields={values => [
-        ...paymentFields(values),
-        billPicker(retailerId, bill),
-        {
-          name: 'receiptUrl',
-          kind: 'photos',
-          label: t('payments.receipt'),
-          optional: true,
-          hold: true,
-        },
-      ]}
+      fields={values => [...paymentFields(values), billPicker(retailerId, bill), receiptField()]}
       errorFields={paymentErrorFields}
       onSubmit={record}
       onClose={onClose}

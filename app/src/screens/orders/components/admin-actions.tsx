@@ -8,7 +8,7 @@ import {
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, FormSheet, toast, useConfirm} from '../../../components';
-import {billErrorFields, billFields, newBillValues} from '../../../components/bill-fields';
+import {billErrorFields, billFields, newBillValues} from '../../../components/ledger/bill-fields';
 import {useWrite} from '../../../hooks/use-write';
 import {ledgerApi} from '../../../services/ledger.api';
 import {ordersApi} from '../../../services/orders.api';

@@ -1,7 +1,7 @@
 import {formatRupees, type Bill} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
 import {Row} from '../../../components';
-import {BillFile} from '../../../components/bill-file';
+import {BillFile} from '../../../components/ledger/bill-file';
 import {useOpenFile} from '../../../hooks/use-open-file';
 import {formatDay} from '../../../utils/dates';
 

@@ -1,8 +1,11 @@
 import {paymentRoutes, toDecimal, type NewPayment} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
 import {FormSheet} from '../../../components';
-import {paymentErrorFields, paymentFields} from '../../../components/payment-fields';
-import {useDevice} from '../../../context/device.context';
+import {
+  paymentErrorFields,
+  paymentFields,
+  receiptField,
+} from '../../../components/payments/payment-fields';
 import type {LocalFile} from '../../../device/device';
 import type {OutboxItem} from '../../../features/outbox.slice';
 import {useOutbox} from '../../../hooks/use-outbox';
@@ -10,14 +13,11 @@ import {announce} from '../announce';
 
 export function FixPaymentSheet({item, onClose}: {item: OutboxItem<'payment'>; onClose(): void}) {
   const {t} = useTranslation();
-  const {photos} = useDevice();
   const outbox = useOutbox();
-  const {amount, mode, reference, paidOn, ...fixed} = item.input;
-  const hasReceipt = !!(item.photo ?? fixed.receiptUrl);
+  const {amount, mode, reference, paidOn, receiptUrl, ...fixed} = item.input;
 
-  async function resend({clientId, ...payment}: NewPayment, [added]: LocalFile[]) {
-    const photo = added ? await photos.keep(added) : item.photo;
-    announce(await outbox.resend({...item, photo}, payment));
+  async function resend({clientId, ...payment}: NewPayment, [photo]: LocalFile[]) {
+    announce(await outbox.resend(item, {...payment, receiptUrl}, {photo}));
   }
 
   return (
@@ -27,17 +27,8 @@ export function FixPaymentSheet({item, onClose}: {item: OutboxItem<'payment'>; o
       subtitle={item.shopName}
       schema={paymentRoutes.record.input}
       fixed={fixed}
-      initial={{amount: toDecimal(amount), mode, reference, paidOn}}
-      fields={values => [
-        ...paymentFields(values),
-        !hasReceipt && {
-          name: 'receiptUrl',
-          kind: 'photos',
-          label: t('payments.receipt'),
-          optional: true,
-          hold: true,
-        },
-      ]}
+      initial={{amount: toDecimal(amount), mode, reference, paidOn, receiptUrl: item.photo}}
+      fields={values => [...paymentFields(values), receiptField()]}
       errorFields={paymentErrorFields}
       submitLabel={t('outbox.sendAgain')}
       onSubmit={resend}

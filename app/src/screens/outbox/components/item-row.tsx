@@ -9,19 +9,15 @@ import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Row, Text, type RowProps, type Status} from '../../../components';
+import {outboxStatus} from '../../../components/outbox/unsent-row';
+import {verdictLooks, verdictOf} from '../../../components/scans/verdict';
 import type {OutboxItem} from '../../../features/outbox.slice';
 import {formatInstant} from '../../../utils/dates';
 
-const verdicts = {
-  genuine: {words: 'scans.states.genuine', tone: 'success'},
-  duplicate: {words: 'scans.states.duplicate', tone: 'warning'},
-  invalid: {words: 'scans.states.unrecognised', tone: 'violet'},
-  recalled: {words: 'scans.headlines.recalled', tone: 'danger'},
-} as const;
-
-function verdictOf(t: TFunction, {result, recalled}: Scan): Status {
-  const {words, tone} = verdicts[recalled ? 'recalled' : result];
-  return {label: t(words), tone};
+function statusOfScan(t: TFunction, scan: Scan): Status {
+  const verdict = verdictOf(scan);
+  const label = t(verdict === 'recalled' ? 'scans.headlines.recalled' : `scans.states.${verdict}`);
+  return {label, tone: verdictLooks[verdict].tone};
 }
 
 function summaryOf(t: TFunction, item: OutboxItem): RowProps {
@@ -34,7 +30,7 @@ function summaryOf(t: TFunction, item: OutboxItem): RowProps {
         title: answer?.product?.name ?? t('outbox.kinds.scan'),
         subtitle: code && formatPackCode(code),
         value: answer?.points ? `+${answer.points}` : undefined,
-        status: answer && verdictOf(t, answer),
+        status: answer && statusOfScan(t, answer),
       };
     }
     case 'payment':
@@ -58,13 +54,11 @@ function summaryOf(t: TFunction, item: OutboxItem): RowProps {
   }
 }
 
-const stateTones = {waiting: 'warning', refused: 'danger', sent: 'success'} as const;
-
 export function ItemRow({item, children}: {item: OutboxItem; children?: ReactNode}) {
   const {t} = useTranslation();
   const {state, shopName, queuedAt, notBefore} = item;
   const summary = summaryOf(t, item);
-  const status = summary.status ?? {label: t(`outbox.states.${state}`), tone: stateTones[state]};
+  const status = summary.status ?? outboxStatus(t, state);
   return (
     <Row
       {...summary}

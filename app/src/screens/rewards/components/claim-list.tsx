@@ -4,7 +4,8 @@ import {PagedList} from '../../../components';
 import {ClaimRow} from '../../../components/claims/claim-row';
 import {usePaged} from '../../../hooks/use-paged';
 import {claimsApi} from '../../../services/rewards.api';
-import {alsoRefreshing, type UnderBalance} from './under-balance';
+import {together} from '../../../utils/paged';
+import type {UnderBalance} from './under-balance';
 
 export function ClaimList({header, account}: UnderBalance) {
   const {t} = useTranslation();
@@ -12,7 +13,7 @@ export function ClaimList({header, account}: UnderBalance) {
   const claims = usePaged(claimsApi.list, {});
   return (
     <PagedList
-      list={alsoRefreshing(claims, account)}
+      list={{...claims, ...together(claims, account)}}
       header={header}
       keyOf={claim => claim.id}
       empty={{

@@ -5,9 +5,10 @@ import {PagedList} from '../../../components';
 import {usePaged} from '../../../hooks/use-paged';
 import {incentivesApi} from '../../../services/rewards.api';
 import {useWide} from '../../../theme';
+import {together} from '../../../utils/paged';
 import {IncentiveCard} from './incentive-card';
 import {RedeemSheet} from './redeem-sheet';
-import {alsoRefreshing, type UnderBalance} from './under-balance';
+import type {UnderBalance} from './under-balance';
 
 interface IncentiveGridProps extends UnderBalance {
   balance: number | undefined;
@@ -22,7 +23,7 @@ export function IncentiveGrid({header, account, balance, onRedeemed}: IncentiveG
   return (
     <>
       <PagedList
-        list={alsoRefreshing(incentives, account)}
+        list={{...incentives, ...together(incentives, account)}}
         header={header}
         columns={columns}
         keyOf={incentive => incentive.id}

@@ -2,8 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {PagedList} from '../../../components';
 import {usePaged} from '../../../hooks/use-paged';
 import {pointsApi} from '../../../services/rewards.api';
+import {together} from '../../../utils/paged';
 import {PointsEntryRow} from './points-entry-row';
-import {alsoRefreshing, type UnderBalance} from './under-balance';
+import type {UnderBalance} from './under-balance';
 
 interface PointsHistoryProps extends UnderBalance {
   userId?: string;
@@ -15,7 +16,7 @@ export function PointsHistory({header, account, userId, emptyHint}: PointsHistor
   const entries = usePaged(pointsApi.history, {userId});
   return (
     <PagedList
-      list={alsoRefreshing(entries, account)}
+      list={{...entries, ...together(entries, account)}}
       header={header}
       keyOf={entry => entry.id}
       empty={{icon: 'star-circle-outline', title: t('points.none'), message: emptyHint}}

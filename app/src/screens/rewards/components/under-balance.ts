@@ -1,20 +1,8 @@
 import type {ReactNode} from 'react';
-import type {Paged} from '../../../utils/paged';
-
-type Read = Pick<Paged<unknown>, 'error' | 'refresh'>;
+import type {Refreshable} from '../../../utils/paged';
 
 /** The props of a list that scrolls under the balance. */
 export interface UnderBalance {
   header: ReactNode;
-  account: Read;
+  account: Refreshable;
 }
-
-/** Lets a list's pull to refresh, failure notice and Retry serve the balance too. */
-export const alsoRefreshing = <Item>(list: Paged<Item>, account: Read): Paged<Item> => ({
-  ...list,
-  error: list.error ?? account.error,
-  refresh() {
-    list.refresh();
-    account.refresh();
-  },
-});

@@ -1,8 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Notice, Sheet, Text, toast} from '../../../components';
+import {verdictOf, verdicts} from '../../../components/scans/verdict';
 import {useOutbox, useOutboxItems} from '../../../hooks/use-outbox';
-import {adviceOf, looks, stateOfScan, verdictOf, verdicts} from '../scan-state';
+import {adviceOf, looks, stateOfScan} from '../scan-state';
 import {ScanRow} from './scan-row';
 
 const worstFirst = [...verdicts].reverse();

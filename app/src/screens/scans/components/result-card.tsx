@@ -3,7 +3,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, IconTile, Text} from '../../../components';
-import {adviceOf, headlineOf, looks, type ScanState, showCode} from '../scan-state';
+import {showCode} from '../../../components/scans/verdict';
+import {adviceOf, headlineOf, looks, type ScanState} from '../scan-state';
 import {ScannedPart} from './scanned-part';
 
 interface ResultCardProps {

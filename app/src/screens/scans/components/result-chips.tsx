@@ -1,7 +1,7 @@
 import type {ScanFilters} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
 import {FilterChips} from '../../../components';
-import {verdicts} from '../scan-state';
+import {verdicts} from '../../../components/scans/verdict';
 
 type Result = ScanFilters['result'];
 

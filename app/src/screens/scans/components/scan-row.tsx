@@ -1,8 +1,9 @@
 import type {ListedScan} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
 import {Row, type RowProps} from '../../../components';
+import {showCode} from '../../../components/scans/verdict';
 import {formatInstant} from '../../../utils/dates';
-import {looks, type ScanState, showCode} from '../scan-state';
+import {looks, type ScanState} from '../scan-state';
 
 interface ScanRowProps extends Pick<RowProps, 'onPress' | 'children'> {
   code: string;

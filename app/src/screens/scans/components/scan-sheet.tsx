@@ -2,9 +2,10 @@ import type {Scan} from '@brakeline/contract';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type Detail, Details, Sheet, Text} from '../../../components';
+import {showCode} from '../../../components/scans/verdict';
 import {formatInstant} from '../../../utils/dates';
 import {formatCount} from '../../../utils/numbers';
-import {headlineOf, looks, type ScanState, showCode} from '../scan-state';
+import {headlineOf, looks, type ScanState} from '../scan-state';
 import {ScannedPart} from './scanned-part';
 
 interface ScanSheetProps {

@@ -1,7 +1,7 @@
 import {paymentModes, type paymentRoutes} from '@brakeline/contract';
-import {i18n} from '../i18n';
-import {today} from '../utils/dates';
-import type {FieldsOf, ValuesOf} from './form/field';
+import {i18n} from '../../i18n';
+import {today} from '../../utils/dates';
+import type {Field, FieldsOf, ValuesOf} from '../form/field';
 
 type Schema = typeof paymentRoutes.record.input;
 
@@ -25,5 +25,14 @@ export const paymentFields = ({mode}: ValuesOf<Schema>): FieldsOf<Schema> => [
     ? {name: 'paidOn', kind: 'date', label: i18n.t('outbox.payment.chequeDate')}
     : {name: 'paidOn', kind: 'date', label: i18n.t('outbox.payment.paidOn'), max: today()},
 ];
+
+/** The photo waits in the outbox with its payment. */
+export const receiptField = (): Field<'receiptUrl'> => ({
+  name: 'receiptUrl',
+  kind: 'photos',
+  label: i18n.t('payments.receipt'),
+  optional: true,
+  hold: true,
+});
 
 export const paymentErrorFields = {paid_in_future: 'paidOn'} as const;

@@ -1,7 +1,7 @@
 import type {billRoutes} from '@brakeline/contract';
-import {i18n} from '../i18n';
-import {addDays, today} from '../utils/dates';
-import type {FieldsOf} from './form/field';
+import {i18n} from '../../i18n';
+import {addDays, today} from '../../utils/dates';
+import type {FieldsOf} from '../form/field';
 
 const USUAL_CREDIT_DAYS = 30;
 

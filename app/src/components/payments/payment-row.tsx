@@ -1,12 +1,12 @@
 import {formatRupees, type Payment, type PaymentMode} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
 import type {TFunction} from 'i18next';
-import {formatDay, today} from '../utils/dates';
-import type {IconName} from './icon';
-import {Row, type RowProps} from './row';
-import type {Status} from './status-chip';
+import {formatDay, today} from '../../utils/dates';
+import type {IconName} from '../icon';
+import {Row, type RowProps} from '../row';
+import type {Status} from '../status-chip';
 
-export const modeIcons: Record<PaymentMode, IconName> = {
+const modeIcons: Record<PaymentMode, IconName> = {
   cash: 'cash',
   bank_transfer: 'bank-outline',
   cheque: 'checkbook',

@@ -1,7 +1,7 @@
 import type {Bill} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
-import {Button} from './button';
-import {PhotoDetail} from './photo-detail';
+import {Button} from '../button';
+import {PhotoDetail} from '../photo-detail';
 
 interface BillFileProps {
   bill: Pick<Bill, 'fileUrl' | 'fileType'>;

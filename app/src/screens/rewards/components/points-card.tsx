@@ -4,12 +4,12 @@ import {View} from 'react-native';
 import {Button, Card, Notice, StatusChip, Text, type Action} from '../../../components';
 import {formatCount} from '../../../utils/numbers';
 
-interface BalanceCardProps {
+interface PointsCardProps {
   account: PointsAccount | undefined;
   action: Action;
 }
 
-export function BalanceCard({account, action}: BalanceCardProps) {
+export function PointsCard({account, action}: PointsCardProps) {
   const {t} = useTranslation();
   const belowZero = !!account && account.balance < 0;
   return (

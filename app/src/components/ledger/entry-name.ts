@@ -1,6 +1,6 @@
 import type {LedgerEntry} from '@brakeline/contract';
 import type {TFunction} from 'i18next';
-import {paymentName} from './payment-row';
+import {paymentName} from '../payments/payment-row';
 
 type Named = Pick<LedgerEntry, 'type' | 'reference'> &
   Partial<Pick<LedgerEntry, 'mode' | 'reverses' | 'bounced'>>;

@@ -1,10 +1,10 @@
 import type {Decision, Payment} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
-import {formatDay} from '../utils/dates';
-import {DecisionButtons} from './decision';
-import {Notice} from './notice';
+import {formatDay} from '../../utils/dates';
+import {DecisionButtons} from '../decision';
+import {Notice} from '../notice';
 import {isPostDated} from './payment-row';
-import {toast} from './toast';
+import {toast} from '../toast';
 
 interface PaymentReviewProps {
   payment: Payment;
