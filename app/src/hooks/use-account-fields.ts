@@ -53,7 +53,7 @@ export function useAccountFields(initial?: Pick<User, 'regionId' | 'regionName'>
     region: {
       name: 'regionId',
       kind: 'picker',
-      label: t('users.fields.region'),
+      label: t('common.region'),
       useOptions: useRegionOptions,
       known: [{value: initial?.regionId, label: initial?.regionName}],
       required: true,

@@ -5,7 +5,7 @@ import {useRegionOptions} from './use-options';
 /** The props of a PickerFilter for a region of which a screen knows only the id. */
 export function useRegionFilter(regionId: string | undefined, onChange: (id?: string) => void) {
   const {t} = useTranslation();
-  const title = t('collections.region');
+  const title = t('common.region');
   const named = useRegionOptions('').items?.find(({value}) => value === regionId);
   return {
     title,

@@ -31,3 +31,19 @@ it("shows the server's words for an unknown refusal, and never a program's own e
   );
   expect(failureText(new TypeError('x is undefined'))).toBe('Something went wrong. Try again.');
 });
+
+it.each([
+  ['रेट', /दाम/],
+  ['कुल रकम', /टोटल/],
+  ['नग', /पीस/],
+  ['पार्ट', /प्रोडक्ट/],
+  ['पेमेंट', /भुगतान/],
+  ['कन्फ़र्म', /पक्का/],
+  ['स्थिति', /स्टेटस/],
+  ['रोल', /भूमिका/],
+  ['फ़ोटो', /तस्वीर/],
+  ['नेटवर्क', /सिग्नल/],
+  ['GST अलग', /GST (से पहले|के बिना)/],
+])('always says %s in Hindi, never %s', (_word, synonym) => {
+  expect(JSON.stringify(resources.hi).match(synonym)?.[0]).toBeUndefined();
+});

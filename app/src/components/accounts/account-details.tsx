@@ -15,7 +15,7 @@ export function AccountDetails({account, more = []}: AccountDetailsProps) {
       items={[
         {label: t('users.fields.phone'), value: phone && formatPhone(phone)},
         {label: t('users.fields.email'), value: email},
-        {label: t('users.fields.region'), value: regionName},
+        {label: t('common.region'), value: regionName},
         {label: t('users.fields.address'), value: address},
         {label: t('users.fields.taxId'), value: taxId},
         ...more,

@@ -7,23 +7,23 @@ type Schema = typeof paymentRoutes.record.input;
 
 /** What every payment form asks. */
 export const paymentFields = ({mode}: ValuesOf<Schema>): FieldsOf<Schema> => [
-  {name: 'amount', kind: 'amount', label: i18n.t('outbox.payment.amount')},
+  {name: 'amount', kind: 'amount', label: i18n.t('ledger.amount')},
   {
     name: 'mode',
     kind: 'choice',
-    label: i18n.t('outbox.payment.mode'),
-    options: paymentModes.map(value => ({value, label: i18n.t(`outbox.payment.modes.${value}`)})),
+    label: i18n.t('payments.mode'),
+    options: paymentModes.map(value => ({value, label: i18n.t(`payments.modes.${value}`)})),
   },
   mode &&
     mode !== 'cash' && {
       name: 'reference',
       kind: 'text',
-      label: i18n.t(`outbox.payment.references.${mode}`),
+      label: i18n.t(`payments.references.${mode}`),
       input: {autoCapitalize: 'characters', autoCorrect: false},
     },
   mode === 'cheque'
-    ? {name: 'paidOn', kind: 'date', label: i18n.t('outbox.payment.chequeDate')}
-    : {name: 'paidOn', kind: 'date', label: i18n.t('outbox.payment.paidOn'), max: today()},
+    ? {name: 'paidOn', kind: 'date', label: i18n.t('payments.chequeDate')}
+    : {name: 'paidOn', kind: 'date', label: i18n.t('payments.paidOn'), max: today()},
 ];
 
 /** The photo waits in the outbox with its payment. */

@@ -23,7 +23,7 @@ const statusTones = {
 export const paymentName = (
   t: TFunction,
   {mode, reference = ''}: {mode: PaymentMode; reference?: string},
-) => `${t(`outbox.payment.modes.${mode}`)} ${reference}`.trim();
+) => `${t(`payments.modes.${mode}`)} ${reference}`.trim();
 
 export const isPostDated = ({status, paidOn}: Payment) =>
   status === 'pending_verification' && paidOn > today();

@@ -9,7 +9,7 @@ export const auth = {
     signIn: ['Sign in', 'साइन इन करें'],
     accountsAreIssued: [
       'Accounts are issued by the company.\nAsk your salesman if you need one.',
-      'खाते कंपनी बनाती है।\nखाता चाहिए तो अपने सेल्समैन से कहें।',
+      'अकाउंट कंपनी बनाती है।\nअकाउंट चाहिए तो अपने सेल्समैन से कहें।',
     ],
     code: {
       title: ['Enter your code', 'अपना कोड डालें'],
@@ -17,7 +17,7 @@ export const auth = {
       sentTo: ['We sent it to {{to}}.', 'हमने इसे {{to}} पर भेजा है।'],
       sentToMail: [
         'We sent it to the e-mail address on your account.',
-        'हमने इसे आपके खाते के ई-मेल पर भेजा है।',
+        'हमने इसे आपके अकाउंट के ई-मेल पर भेजा है।',
       ],
       resendIn: [
         'You can ask for a new code in {{seconds}} s',
@@ -31,14 +31,14 @@ export const auth = {
       title: ['Pending approval', 'मंज़ूरी बाकी है'],
       message: [
         'The company is checking your account. You can start as soon as it is approved.',
-        'कंपनी आपका खाता जाँच रही है। मंज़ूरी मिलते ही आप शुरू कर सकेंगे।',
+        'कंपनी आपका अकाउंट जाँच रही है। मंज़ूरी मिलते ही आप शुरू कर सकेंगे।',
       ],
     },
     suspended: {
-      title: ['Suspended', 'खाता सस्पेंड है'],
+      title: ['Suspended', 'अकाउंट सस्पेंड है'],
       message: [
         'This account cannot be used for now. Ask your salesman or the company about it.',
-        'यह खाता अभी नहीं चल सकता। अपने सेल्समैन या कंपनी से बात करें।',
+        'यह अकाउंट अभी नहीं चल सकता। अपने सेल्समैन या कंपनी से बात करें।',
       ],
     },
     checkAgain: ['Check again', 'फिर जाँचें'],
@@ -61,11 +61,11 @@ export const auth = {
     },
   },
   errors: {
-    no_account: 'खाते कंपनी बनाती है। खाता चाहिए तो अपने सेल्समैन से कहें।',
+    no_account: 'अकाउंट कंपनी बनाती है। अकाउंट चाहिए तो अपने सेल्समैन से कहें।',
     code_wrong: 'यह कोड गलत है या पुराना हो चुका है।',
     resend_too_soon: 'नया कोड माँगने से पहले {{retryAfter}} सेकंड रुकें।',
     too_many_attempts: 'बहुत बार कोशिश हो चुकी है। {{minutes}} मिनट बाद फिर करें।',
     code_not_sent: 'कोड नहीं भेजा जा सका। थोड़ी देर में फिर कोशिश करें।',
-    no_way_to_send: 'कोड सिर्फ़ ई-मेल से जाता है, और इस खाते में ई-मेल नहीं है। कंपनी से जुड़वाएँ।',
+    no_way_to_send: 'कोड सिर्फ़ ई-मेल से जाता है, और इस अकाउंट में ई-मेल नहीं है। कंपनी से जुड़वाएँ।',
   },
 } satisfies Area<typeof authErrors>;

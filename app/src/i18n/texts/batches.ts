@@ -14,7 +14,6 @@ export const batches = {
       'Make a batch of codes for a part, then print its labels.',
       'किसी पार्ट के लिए कोड का बैच बनाएँ, फिर उसके लेबल छापें।',
     ],
-    status: ['Status', 'स्थिति'],
     statuses: {
       active: ['Released', 'जारी'],
       inactive: ['Inactive', 'इनएक्टिव'],
@@ -22,7 +21,6 @@ export const batches = {
     },
     create: {
       title: ['New batch', 'नया बैच'],
-      part: ['Part', 'पार्ट'],
       quantity: ['Number of codes', 'कितने कोड'],
       quantityHint: [
         'One for each pack, up to {{limit, grouped}}.',
@@ -61,7 +59,7 @@ export const batches = {
       codes: ['Codes for the printer (CSV)', 'प्रिंटर के लिए कोड (CSV)'],
       codesHint: ['One row for each label.', 'हर लेबल की एक लाइन।'],
       first: ['First label', 'पहला लेबल'],
-      last: ['Last label', 'आख़िरी लेबल'],
+      last: ['Last label', 'आखिरी लेबल'],
       download: ['Download', 'डाउनलोड करें'],
     },
     release: {
@@ -85,7 +83,7 @@ export const batches = {
       title: ['Recall batch {{number}}?', 'बैच {{number}} वापस मँगाएँ?'],
       message: [
         'Every mechanic who scanned it is told, and its packs will scan as “Recalled: do not fit”. This cannot be undone.',
-        'इसे स्कैन करने वाले हर मैकेनिक को सूचना जाएगी और इसके पैक स्कैन पर “वापस मँगाया: न लगाएँ” दिखेगा। इसे बदला नहीं जा सकेगा।',
+        'इसे स्कैन करने वाले हर मैकेनिक को सूचना जाएगी और इसके पैक स्कैन पर “वापस मँगाया: न लगाएँ” दिखेगा। इसे वापस नहीं लिया जा सकता।',
       ],
     },
     watch: {
@@ -114,7 +112,7 @@ export const batches = {
           'एक ही बैच की कई शिकायतें हों तो उसे वापस मँगाना पड़ सकता है।',
         ],
       },
-      lastSeen: ['Last scan {{day}}', 'आख़िरी स्कैन {{day}}'],
+      lastSeen: ['Last scan {{day}}', 'आखिरी स्कैन {{day}}'],
       mechanics_one: ['{{count, grouped}} mechanic', '{{count, grouped}} मैकेनिक'],
       mechanics_other: ['{{count, grouped}} mechanics', '{{count, grouped}} मैकेनिक'],
       scans_one: ['{{count, grouped}} scan', '{{count, grouped}} स्कैन'],

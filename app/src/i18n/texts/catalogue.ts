@@ -24,7 +24,7 @@ export const catalogue = {
       withdrawn: ['No longer sold', 'अब नहीं बिकता'],
       changed: [
         'Prices or parts have changed. Check the new total before you confirm.',
-        'रेट या पार्ट बदल गए हैं। पक्का करने से पहले नया टोटल देख लें।',
+        'रेट या पार्ट बदल गए हैं। कन्फ़र्म करने से पहले नई कुल रकम देख लें।',
       ],
       tooLong: [
         'One order can hold {{limit}} different parts. Remove some, and order them next.',
@@ -32,13 +32,13 @@ export const catalogue = {
       ],
       salesman: ['Your salesman', 'आपके सेल्समैन'],
       orderFor: ['Order for', 'ऑर्डर इनके लिए'],
-      subtotal: ['Subtotal, before GST', 'सबटोटल, GST अलग'],
+      subtotal: ['Subtotal, before GST', 'कुल रकम, GST अलग'],
       place: ['Place order', 'ऑर्डर दें'],
-      confirm: ['Confirm order', 'ऑर्डर पक्का करें'],
+      confirm: ['Confirm order', 'ऑर्डर कन्फ़र्म करें'],
       placed: ['Order {{number}} placed', 'ऑर्डर {{number}} दे दिया गया'],
       queued: [
         'Order queued. It goes out when there is signal.',
-        'ऑर्डर कतार में है। सिग्नल आते ही चला जाएगा।',
+        'ऑर्डर कतार में है। नेटवर्क आते ही चला जाएगा।',
       ],
       parts: ['Parts', 'पार्ट'],
       clear: ['Empty cart', 'कार्ट खाली करें'],
@@ -54,7 +54,7 @@ export const catalogue = {
       choose: ['Choose a retailer', 'रिटेलर चुनें'],
       ordersHint: ['Of all your retailers', 'आपके सभी रिटेलर के'],
       inCart: ['In cart', 'कार्ट में'],
-      empty: ['No active retailers', 'कोई चालू रिटेलर नहीं'],
+      empty: ['No active retailers', 'कोई एक्टिव रिटेलर नहीं'],
       emptyHint: [
         'Onboard one under Retailers. Once approved, they appear here.',
         'रिटेलर टैब में नया रिटेलर जोड़ें। मंज़ूरी के बाद वह यहाँ दिखेगा।',
@@ -64,8 +64,8 @@ export const catalogue = {
   },
   errors: {
     region_name_in_use: 'इस नाम का क्षेत्र पहले से है।',
-    region_inactive: 'यह क्षेत्र बंद कर दिया गया है।',
-    part_number_in_use: 'यह पार्ट नंबर किसी और प्रोडक्ट का है।',
+    region_inactive: 'यह क्षेत्र इनएक्टिव कर दिया गया है।',
+    part_number_in_use: 'यह पार्ट नंबर किसी और पार्ट का है।',
     retailer_required: 'रिटेलर चुनें।',
   },
 } satisfies Area<typeof catalogueErrors>;

@@ -10,7 +10,6 @@ export const collections = {
     dueToday: ['Due today', 'आज बात करनी है'],
     byOverdue: ['By overdue amount', 'ओवरड्यू रकम के हिसाब से'],
     owedInAll: ['Owes {{amount}}', 'कुल बकाया {{amount}}'],
-    region: ['Region', 'क्षेत्र'],
     allRegions: ['All regions', 'सभी क्षेत्र'],
     lateness: ['How late', 'कितना लेट'],
     lateBy: ['Over {{days}} days', '{{days}} दिन से ऊपर'],

@@ -5,8 +5,6 @@ export const commission = {
   texts: {
     title: ['Commission', 'कमीशन'],
     statuses: {accrued: ['Accrued', 'बाकी'], paid: ['Paid', 'चुकाया']},
-    status: ['Status', 'स्थिति'],
-    order: ['Order {{number}}', 'ऑर्डर {{number}}'],
     sum: {
       delivery: ['{{rate}}% of {{value}}', '{{value}} का {{rate}}%'],
       return: ['{{rate}}% of {{value}} returned', '{{value}} की वापसी का {{rate}}%'],
@@ -15,9 +13,8 @@ export const commission = {
         '{{value}} का {{rate}}%, वापसी रद्द',
       ],
     },
-    salesman: ['Salesman', 'सेल्समैन'],
     allSalesmen: ['All salesmen', 'सभी सेल्समैन'],
-    searchSalesmen: ["Salesman's name", 'सेल्समैन का नाम'],
+    searchSalesmen: ['Salesman’s name', 'सेल्समैन का नाम'],
     noSalesmen: ['No salesmen yet', 'अभी कोई सेल्समैन नहीं'],
     noSalesmenHint: ['Add one under Manage, in Users.', 'मैनेज में जाकर यूज़र में सेल्समैन जोड़ें।'],
     empty: ['No commission here', 'यहाँ कोई कमीशन नहीं'],
@@ -31,7 +28,7 @@ export const commission = {
       question: ['Mark {{amount}} as paid?', '{{amount}} को चुकाया दर्ज करें?'],
       consequence: [
         '{{name}} will see it as paid. This cannot be undone.',
-        '{{name}} को यह चुकाया हुआ दिखेगा। इसे बाद में बदला नहीं जा सकता।',
+        '{{name}} को यह चुकाया हुआ दिखेगा। इसे वापस नहीं लिया जा सकता।',
       ],
       done: ['Marked as paid', 'चुकाया दर्ज हो गया'],
       owedTo: ['Not yet paid to {{name}}', '{{name}} को देना बाकी'],
@@ -58,7 +55,7 @@ export const commission = {
       previousMonth: ['Previous month', 'पिछला महीना'],
       nextMonth: ['Next month', 'अगला महीना'],
       forMonth: ['Target for {{month}}', '{{month}} का टारगेट'],
-      hint: ['The value of delivered orders, before GST.', 'डिलीवर हुए ऑर्डर की रकम, GST से पहले।'],
+      hint: ['The value of delivered orders, before GST.', 'डिलीवर हुए ऑर्डर की रकम, GST अलग।'],
       remove: ['Remove target', 'टारगेट हटाएँ'],
     },
     rates: {
@@ -74,13 +71,13 @@ export const commission = {
       rate: ['Rate', 'दर'],
       hint: [
         'A share of the order total before GST. It applies to deliveries from now on.',
-        'GST से पहले की ऑर्डर रकम पर, अब से होने वाली डिलीवरी के लिए।',
+        'ऑर्डर की रकम पर, GST अलग। यह अब से होने वाली डिलीवरी पर लगेगी।',
       ],
       withdraw: ['Use the company rate', 'कंपनी की दर लागू करें'],
     },
   },
   errors: {
     commission_already_paid: 'यह कमीशन पहले ही चुकाया दर्ज है।',
-    commission_changed: 'बाकी कमीशन बदल गया है। पहले नया जोड़ देख लें।',
+    commission_changed: 'बाकी कमीशन बदल गया है। पहले नई कुल रकम देख लें।',
   },
 } satisfies Area<typeof commissionErrors>;

@@ -17,6 +17,11 @@ export const common = {
     saved: ['Saved', 'सेव हो गया'],
     search: ['Search', 'खोजें'],
     loading: ['Loading', 'लोड हो रहा है'],
+    name: ['Name', 'नाम'],
+    photo: ['Photo', 'फ़ोटो'],
+    part: ['Part', 'पार्ट'],
+    status: ['Status', 'स्थिति'],
+    region: ['Region', 'क्षेत्र'],
     reason: ['Reason', 'वजह'],
     active: ['Active', 'एक्टिव'],
     inactive: ['Inactive', 'इनएक्टिव'],
@@ -36,7 +41,7 @@ export const common = {
     failures: {
       offline: [
         'No connection. Check your signal and try again.',
-        'नेटवर्क नहीं है। सिग्नल देखकर फिर कोशिश करें।',
+        'नेटवर्क नहीं है। उसके आने पर फिर कोशिश करें।',
       ],
       timeout: [
         'The server took too long to answer. Try again.',
@@ -44,7 +49,7 @@ export const common = {
       ],
       not_saved: [
         'This could not be saved on your device. Free some space and try again.',
-        'यह आपके फ़ोन में सेव नहीं हुआ। थोड़ी जगह खाली करके फिर कोशिश करें।',
+        'यह आपके डिवाइस में सेव नहीं हुआ। थोड़ी जगह खाली करके फिर कोशिश करें।',
       ],
       unexpected: ['Something went wrong. Try again.', 'कुछ गड़बड़ हो गई। फिर कोशिश करें।'],
     },

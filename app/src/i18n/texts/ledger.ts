@@ -38,7 +38,7 @@ export const ledger = {
     balanceOf: ['Balance {{amount}}', 'बकाया {{amount}}'],
     advanceOf: ['Advance {{amount}}', 'एडवांस {{amount}}'],
     statement: ['Statement', 'स्टेटमेंट'],
-    statementHint: ['With opening and closing balance', 'शुरुआती और आख़िरी बैलेंस के साथ'],
+    statementHint: ['With opening and closing balance', 'शुरुआती और आखिरी बैलेंस के साथ'],
     openPdf: ['Open PDF', 'PDF खोलें'],
     openBills: ['Open bills', 'बकाया बिल'],
     chooseToPay: [
@@ -70,7 +70,7 @@ export const ledger = {
     againstBill: ['Against bill', 'किस बिल के लिए'],
     oldestFirst: ['Oldest due first', 'सबसे पुराना बकाया पहले'],
     deliveredOrder: ['Delivered order', 'डिलीवर हुआ ऑर्डर'],
-    returnedValue: ['Goods returned, before GST', 'लौटाया माल, GST से पहले'],
+    returnedValue: ['Goods returned, before GST', 'लौटाया माल, GST अलग'],
     retailerSeesReason: ['The retailer will see your reason', 'आपकी लिखी वजह रिटेलर को दिखेगी'],
     add: {
       title: ['Add entry', 'एंट्री जोड़ें'],
@@ -92,7 +92,7 @@ export const ledger = {
       title: ['Reverse entry', 'एंट्री रिवर्स करें'],
       effect: [
         'An opposite entry cancels this one, and both stay in the ledger. This cannot be undone.',
-        'उलटी एंट्री इसे रद्द कर देगी, और दोनों खाते में रहेंगी। यह वापस नहीं हो सकता।',
+        'उलटी एंट्री इसे रद्द कर देगी, और दोनों खाते में रहेंगी। इसे वापस नहीं लिया जा सकता।',
       ],
       submit: ['Reverse', 'रिवर्स करें'],
       done: ['Entry reversed', 'एंट्री रिवर्स हो गई'],

@@ -12,7 +12,7 @@ export const points = {
       'A return or deduction took the balance below zero. New points make that up first.',
       'माल वापसी या कटौती से बैलेंस शून्य से नीचे है। नए पॉइंट से पहले इसकी भरपाई होगी।',
     ],
-    history: ['Points history', 'पॉइंट का हिसाब'],
+    history: ['Points history', 'पॉइंट हिस्ट्री'],
     none: ['No points yet', 'अभी कोई पॉइंट नहीं'],
     earnBy: {
       scanning: [
@@ -47,6 +47,6 @@ export const points = {
   },
   errors: {
     not_enough_points: 'आपके पास पूरे पॉइंट नहीं हैं। {{short}} और चाहिए।',
-    earns_no_points: 'पॉइंट केवल रिटेलर और मैकेनिक को मिलते हैं।',
+    earns_no_points: 'पॉइंट सिर्फ़ रिटेलर और मैकेनिक को मिलते हैं।',
   },
 } satisfies Area<typeof pointsErrors>;

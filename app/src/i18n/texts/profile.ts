@@ -3,7 +3,6 @@ import type {Area} from '../area';
 export const profile = {
   texts: {
     edit: ['Edit profile', 'प्रोफ़ाइल बदलें'],
-    photo: ['Photo', 'फ़ोटो'],
     locked: ['Ask the company to change these details.', 'यह जानकारी बदलवाने के लिए कंपनी से कहें।'],
     notifications: ['Push notifications', 'पुश नोटिफ़िकेशन'],
     noPush: [
@@ -14,12 +13,12 @@ export const profile = {
       orders: ['Orders and dispatches', 'ऑर्डर और डिस्पैच'],
       payments: ['Payments', 'पेमेंट'],
       claims: ['Claims and rewards', 'क्लेम और इनाम'],
-      accounts: ['Account approvals', 'खातों की मंज़ूरी'],
+      accounts: ['Account approvals', 'अकाउंट की मंज़ूरी'],
       announcements: ['Announcements', 'घोषणाएँ'],
     },
     deletion: {
-      request: ['Request account deletion', 'खाता मिटाने का अनुरोध करें'],
-      question: ['Delete your account?', 'अपना खाता मिटवाना है?'],
+      request: ['Request account deletion', 'अकाउंट मिटाने का अनुरोध करें'],
+      question: ['Delete your account?', 'अपना अकाउंट मिटवाना है?'],
       erases: [
         'The company will erase your name, phone, e-mail, address and photos, and you will no longer be able to sign in. This cannot be undone.',
         'कंपनी आपका नाम, फ़ोन, ई-मेल, पता और फ़ोटो मिटा देगी, और आप साइन इन नहीं कर पाएँगे। इसे वापस नहीं लिया जा सकता।',
@@ -29,7 +28,7 @@ export const profile = {
         'आपका {{amount}} बकाया है, जो फिर भी चुकाना होगा।',
       ],
       send: ['Send request', 'अनुरोध भेजें'],
-      requested: ['Deletion requested on {{day}}', '{{day}} को खाता मिटाने का अनुरोध किया'],
+      requested: ['Deletion requested on {{day}}', '{{day}} को अकाउंट मिटाने का अनुरोध किया'],
       requestedHint: [
         'You will be signed out once the company has completed it.',
         'कंपनी के इसे पूरा करते ही आप साइन आउट हो जाएँगे।',

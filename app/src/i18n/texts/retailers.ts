@@ -21,7 +21,6 @@ export const retailers = {
     advance: ['Advance', 'एडवांस'],
     noDues: ['No dues', 'बकाया नहीं'],
     call: ['Call', 'कॉल करें'],
-    bookOrder: ['Book order', 'ऑर्डर बुक करें'],
     notes: ['Collection notes', 'वसूली के नोट'],
     contact: ['Contact details', 'संपर्क की जानकारी'],
     adminOnly: [
@@ -31,7 +30,7 @@ export const retailers = {
     standingHints: {
       pending: [
         'You can book orders as soon as an admin approves this shop.',
-        'एडमिन की मंज़ूरी मिलते ही आप इस दुकान के ऑर्डर बुक कर सकेंगे।',
+        'एडमिन की मंज़ूरी मिलते ही आप इस दुकान के ऑर्डर ले सकेंगे।',
       ],
       suspended: [
         'This shop cannot order while it is suspended. You can still collect its dues.',
@@ -39,7 +38,7 @@ export const retailers = {
       ],
       erased: [
         'This account was deleted at the owner’s request. Its balance is still to be settled.',
-        'मालिक के कहने पर यह खाता मिटा दिया गया है। इसका हिसाब अभी बाकी है।',
+        'मालिक के कहने पर यह अकाउंट मिटा दिया गया है। इसका हिसाब अभी बाकी है।',
       ],
     },
     onboard: ['Onboard retailer', 'नया रिटेलर जोड़ें'],

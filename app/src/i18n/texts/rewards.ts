@@ -32,7 +32,7 @@ export const rewards = {
         'कुछ ऐसा जोड़ें जिस पर रिटेलर और मैकेनिक अपने पॉइंट खर्च कर सकें।',
       ],
       name: ['Title', 'नाम'],
-      cost: ['Cost in points', 'कीमत (पॉइंट)'],
+      cost: ['Cost in points', 'पॉइंट में कीमत'],
       stock: ['Stock', 'स्टॉक'],
       stockHint: ['Leave out units that are already redeemed.', 'जो रिडीम हो चुके हैं उन्हें न गिनें।'],
       picture: ['Picture', 'फ़ोटो'],
@@ -48,16 +48,15 @@ export const rewards = {
         'नियम के बिना पॉइंट नहीं मिलते। सभी पार्ट के लिए एक नियम से शुरू करें।',
       ],
       precedence: [
-        "A part's own rule beats the one for all parts. Among several, the latest start wins.",
+        'A part’s own rule beats the one for all parts. Among several, the latest start wins.',
         'पार्ट का अपना नियम सभी पार्ट वाले नियम से ऊपर है। कई हों तो सबसे बाद में शुरू हुआ लागू होता है।',
       ],
       who: ['Who earns', 'किसे मिलेंगे'],
       roles: {mechanic: ['Mechanics', 'मैकेनिक'], retailer: ['Retailers', 'रिटेलर']},
-      part: ['Part', 'पार्ट'],
       allParts: ['All parts', 'सभी पार्ट'],
       perScan: ['Points per scan', 'हर स्कैन पर पॉइंट'],
       perValue: ['Points per ₹100', 'हर ₹100 पर पॉइंट'],
-      perValueHint: ['On the delivered value, before tax.', 'डिलीवर हुए माल की कीमत पर, टैक्स से पहले।'],
+      perValueHint: ['On the delivered value, before GST.', 'डिलीवर हुए माल की कीमत पर, GST अलग।'],
       earns: {
         mechanic: ['{{points}} per scan', 'हर स्कैन पर {{points}}'],
         retailer: ['{{points}} per ₹100', 'हर ₹100 पर {{points}}'],
@@ -71,5 +70,4 @@ export const rewards = {
       editHint: ['Points already earned do not change.', 'जो पॉइंट मिल चुके हैं वे नहीं बदलेंगे।'],
     },
   },
-  errors: {},
 } satisfies Area;

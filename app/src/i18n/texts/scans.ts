@@ -100,7 +100,7 @@ export const scans = {
     list: {
       title: ['Scans', 'स्कैन'],
       search: ['Whole code on a pack', 'पैक का पूरा कोड'],
-      openMechanic: ['Open the mechanic’s account', 'मैकेनिक का खाता खोलें'],
+      openMechanic: ['Open the mechanic’s account', 'मैकेनिक का अकाउंट खोलें'],
       reported: ['With a complaint', 'शिकायत वाले'],
       empty: ['No such scans', 'ऐसा कोई स्कैन नहीं'],
       emptyHint: ['Change the filters to see more.', 'और देखने के लिए फ़िल्टर बदलें।'],
@@ -110,9 +110,6 @@ export const scans = {
       code: ['Code', 'कोड'],
       scanned: ['Scanned', 'स्कैन हुआ'],
       firstScanned: ['First scanned', 'पहला स्कैन'],
-      points: ['Points', 'पॉइंट'],
-      mechanic: ['Mechanic', 'मैकेनिक'],
-      region: ['Region', 'क्षेत्र'],
     },
   },
   errors: {

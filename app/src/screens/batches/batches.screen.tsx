@@ -22,7 +22,7 @@ export function BatchesScreen() {
     <>
       <SearchBar value={typed} onChange={setTyped} placeholder={t('batches.search')} />
       <FilterChips<BatchStatus | undefined>
-        label={t('batches.status')}
+        label={t('common.status')}
         options={[
           {value: undefined, label: t('common.all')},
           ...batchStatuses.map(value => ({value, label: t(`batches.statuses.${value}`)})),

@@ -22,7 +22,7 @@ const deliveredOrdersOf = (retailerId: string): UseOptions =>
     const orders = usePaged(ordersApi.list, {retailerId, status: 'delivered', q: q || undefined});
     const items = orders.items?.map(({id, number, total, createdAt}) => ({
       value: id,
-      label: i18n.t('outbox.order.numbered', {number}),
+      label: i18n.t('orders.numbered', {number}),
       detail: `${formatDay(createdAt)} · ${formatRupees(total)}`,
     }));
     return {...orders, items};

@@ -43,9 +43,9 @@ function Summary({payment}: {payment: Payment}) {
       )}
       <Details
         items={[
-          {label: t('outbox.payment.mode'), value: paymentName(t, payment)},
+          {label: t('payments.mode'), value: paymentName(t, payment)},
           {
-            label: t(mode === 'cheque' ? 'outbox.payment.chequeDate' : 'outbox.payment.paidOn'),
+            label: t(mode === 'cheque' ? 'payments.chequeDate' : 'payments.paidOn'),
             value: formatDay(payment.paidOn),
           },
           {label: t('ledger.againstBill'), value: payment.billNo},

@@ -45,7 +45,7 @@ export function PaymentListScreen({route: {params = {}}}: ScreenProps<'PaymentLi
         <>
           <SearchBar value={typed} onChange={setTyped} placeholder={t('collections.search')} />
           <FilterChips
-            label={t('payments.status')}
+            label={t('common.status')}
             options={[undefined, ...paymentStatuses].map(value => ({
               value,
               label: t(value ? `payments.statuses.${value}` : 'common.all'),

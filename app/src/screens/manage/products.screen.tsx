@@ -43,7 +43,7 @@ export function ProductsScreen() {
           <>
             <SearchBar value={typed} onChange={setTyped} placeholder={t('catalogue.search')} />
             <FilterChips
-              label={t('manage.show')}
+              label={t('common.status')}
               options={[
                 {value: undefined, label: t('common.all')},
                 {value: true, label: t('common.active')},

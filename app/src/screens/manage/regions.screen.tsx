@@ -19,7 +19,7 @@ export function RegionsScreen() {
 
   const form = {
     icon: 'map-marker-outline',
-    fields: [{name: 'name', kind: 'text', label: t('manage.regions.name')}],
+    fields: [{name: 'name', kind: 'text', label: t('common.name')}],
     errorFields: {region_name_in_use: 'name'},
     onClose: () => setEditing(undefined),
   } as const;

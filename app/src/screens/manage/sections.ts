@@ -11,7 +11,7 @@ export const sections = [
     ],
   },
   {
-    title: 'manage.sections.catalogue',
+    title: 'catalogue.title',
     tone: 'info',
     links: [
       ['Products', 'manage.products.title', 'disc'],

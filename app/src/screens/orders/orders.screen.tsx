@@ -87,7 +87,7 @@ export function OrdersScreen({route}: ScreenProps<'OrderList'>) {
             placeholder={t(role === 'retailer' ? 'orders.searchOwn' : 'orders.search')}
           />
           <FilterChips
-            label={t('orders.status')}
+            label={t('common.status')}
             options={Array.from(statuses, value => ({
               value,
               label: t(value ? `orders.statuses.${value}` : 'common.all'),

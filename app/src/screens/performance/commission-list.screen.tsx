@@ -48,7 +48,7 @@ export function CommissionListScreen({route: {params}}: ScreenProps<'CommissionL
     <>
       <ChipBar>
         <PickerFilter
-          title={t('commission.salesman')}
+          title={t('common.roles.salesman')}
           allLabel={t('commission.allSalesmen')}
           useOptions={useEverySalesman}
           value={salesman}
@@ -58,7 +58,7 @@ export function CommissionListScreen({route: {params}}: ScreenProps<'CommissionL
         <PickerFilter {...regionFilter} />
       </ChipBar>
       <FilterChips
-        label={t('commission.status')}
+        label={t('common.status')}
         options={[
           {value: undefined, label: t('common.all')},
           ...commissionStatuses.map(value => ({value, label: t(`commission.statuses.${value}`)})),

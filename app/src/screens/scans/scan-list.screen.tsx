@@ -105,8 +105,8 @@ export function ScanListScreen({route}: ScreenProps<'ScanList'>) {
           scan={opened}
           state={stateAtTheTime(opened)}
           details={[
-            {label: t('scans.fields.mechanic'), value: opened.mechanicName},
-            {label: t('scans.fields.region'), value: opened.regionName},
+            {label: t('common.roles.mechanic'), value: opened.mechanicName},
+            {label: t('common.region'), value: opened.regionName},
           ]}
           footer={
             <Button

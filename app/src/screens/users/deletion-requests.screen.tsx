@@ -25,7 +25,7 @@ export function DeletionRequestsScreen() {
         )}
         toolbar={
           <FilterChips
-            label={t('users.fields.status')}
+            label={t('common.status')}
             options={deletionStatuses.map(value => ({
               value,
               label: t(`users.deletions.statuses.${value}`),

@@ -20,7 +20,7 @@ export function NewBatchSheet({onClose}: {onClose(): void}) {
         {
           name: 'productId',
           kind: 'picker',
-          label: t('batches.create.part'),
+          label: t('common.part'),
           useOptions: useProductOptions,
         },
         {

@@ -18,7 +18,7 @@ export function TotalCards({
     <Grid>
       <StatCard
         icon="cart-outline"
-        label={t('dashboard.orders')}
+        label={t('orders.title')}
         value={formatCompactRupees(orders.amount)}
         footer={[
           {label: t('dashboard.count'), value: formatCount(orders.count)},
@@ -29,21 +29,24 @@ export function TotalCards({
       <StatCard
         icon="cash-check"
         tone="success"
-        label={t('dashboard.payments')}
+        label={t('payments.title')}
         value={formatCompactRupees(payments.amount)}
         footer={[
-          {label: t('dashboard.verified'), value: formatCount(payments.verified)},
-          {label: t('dashboard.pending'), value: formatCount(payments.pending)},
+          {label: t('payments.statuses.verified'), value: formatCount(payments.verified)},
+          {
+            label: t('payments.statuses.pending_verification'),
+            value: formatCount(payments.pending),
+          },
         ]}
         onPress={() => navigation.navigate('PaymentList', {...filters, status: 'verified'})}
       />
       <StatCard
         icon="qrcode-scan"
         tone="violet"
-        label={t('dashboard.scans')}
+        label={t('scans.list.title')}
         value={formatCount(scans.count)}
         footer={[
-          {label: t('dashboard.genuine'), value: formatCount(scans.genuine)},
+          {label: t('scans.states.genuine'), value: formatCount(scans.genuine)},
           {label: t('dashboard.other'), value: formatCount(scans.count - scans.genuine)},
         ]}
         onPress={() => navigation.navigate('ScanList', filters)}

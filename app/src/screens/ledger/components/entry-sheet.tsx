@@ -67,7 +67,7 @@ export function EntrySheet({line, onPay, onClose}: EntrySheetProps) {
       {!!orderId && (
         <Row
           icon="truck-outline"
-          title={t('outbox.order.numbered', {number: line.orderNumber})}
+          title={t('orders.numbered', {number: line.orderNumber})}
           onPress={() => {
             onClose();
             navigation.navigate('OrderDetail', {id: orderId});

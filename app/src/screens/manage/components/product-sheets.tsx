@@ -16,10 +16,10 @@ function useProductForm() {
         label: t('manage.products.partNumber'),
         input: {autoCapitalize: 'characters', autoCorrect: false},
       },
-      {name: 'name', kind: 'text', label: t('manage.products.name')},
+      {name: 'name', kind: 'text', label: t('common.name')},
       {name: 'category', kind: 'text', label: t('catalogue.category')},
       {name: 'vehicleFit', kind: 'text', label: t('manage.products.vehicleFit')},
-      {name: 'imageUrl', kind: 'photos', label: t('manage.products.photo'), optional: true},
+      {name: 'imageUrl', kind: 'photos', label: t('common.photo'), optional: true},
     ],
     errorFields: {part_number_in_use: 'partNumber'},
   } as const;

@@ -14,10 +14,10 @@ export function BillRow({bill}: {bill: Bill}) {
       tone={bill.reversed ? 'muted' : 'info'}
       title={t('orders.bill', {number: bill.billNo})}
       subtitle={
-        bill.reversed ? formatDay(bill.billDate) : t('orders.due', {day: formatDay(bill.dueDate)})
+        bill.reversed ? formatDay(bill.billDate) : t('ledger.dueOn', {day: formatDay(bill.dueDate)})
       }
       value={formatRupees(bill.amount)}
-      status={bill.reversed ? {label: t('orders.reversed'), tone: 'danger'} : undefined}>
+      status={bill.reversed ? {label: t('ledger.states.reversed'), tone: 'danger'} : undefined}>
       {!!bill.fileUrl && <BillFile bill={bill} onOpenPdf={openPath} />}
     </Row>
   );

@@ -37,14 +37,14 @@ function summaryOf(t: TFunction, item: OutboxItem): RowProps {
       return {
         icon: 'cash',
         title: t('outbox.kinds.payment'),
-        subtitle: t(`outbox.payment.modes.${item.input.mode}`),
+        subtitle: t(`payments.modes.${item.input.mode}`),
         value: formatRupees(item.input.amount),
       };
     case 'order':
       return {
         icon: 'cart-outline',
         title: item.answer
-          ? t('outbox.order.numbered', {number: item.answer.number})
+          ? t('orders.numbered', {number: item.answer.number})
           : t('outbox.kinds.order'),
         subtitle: t('outbox.order.parts', {count: item.input.lines.length}),
         value: formatRupees(orderTotal(item.input.lines)),

@@ -18,7 +18,7 @@ function Change({line, priceNow}: {line: CartLine; priceNow?: number}) {
           {label: t('outbox.order.oldPrice'), value: formatRupees(line.unitPrice)},
           {
             label: t('outbox.order.newPrice'),
-            value: priceNow ? formatRupees(priceNow) : t('outbox.order.withdrawn'),
+            value: priceNow ? formatRupees(priceNow) : t('catalogue.cart.withdrawn'),
             tone: priceNow && priceNow < line.unitPrice ? 'success' : 'danger',
           },
         ]}
@@ -58,7 +58,11 @@ export function PriceChangesSheet({item, onClose}: {item: OutboxItem<'order'>; o
       )}
       <ButtonPair
         secondary={{label: t('common.cancel'), onPress: onClose}}
-        primary={{label: t('outbox.order.confirm'), disabled: after.length === 0, onPress: confirm}}
+        primary={{
+          label: t('catalogue.cart.confirm'),
+          disabled: after.length === 0,
+          onPress: confirm,
+        }}
       />
     </>
   );

@@ -14,7 +14,7 @@ export function ScansOverLimit({scans}: {scans: OutboxItem[]}) {
       title={t('outbox.scan.overLimit', {count: scans.length})}
       subtitle={t('outbox.scan.limit', {limit: limits.scansPerDay})}>
       <Button
-        label={t('outbox.scan.sendTomorrow')}
+        label={t('scans.sendTomorrow')}
         onPress={() => outbox.sendTomorrow().catch(toast.failure)}
       />
     </Row>

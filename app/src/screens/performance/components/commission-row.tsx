@@ -31,7 +31,7 @@ export function CommissionRow({commission, ...row}: CommissionRowProps) {
     <Row
       {...looks[cause]}
       title={shopName ?? t('common.roles.retailer')}
-      subtitle={`${t('commission.order', {number: orderNumber})} · ${formatDay(date)}\n${sum}`}
+      subtitle={`${t('orders.numbered', {number: orderNumber})} · ${formatDay(date)}\n${sum}`}
       value={formatRupees(amount)}
       status={{
         label: t(`commission.statuses.${status}`),

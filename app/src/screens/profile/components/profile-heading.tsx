@@ -18,7 +18,7 @@ export function ProfileHeading() {
     <View className="items-center pt-2">
       <View className="overflow-hidden rounded-full">
         {photoUrl ? (
-          <Photo source={photoUrl} size={PORTRAIT} label={t('profile.photo')} />
+          <Photo source={photoUrl} size={PORTRAIT} label={t('common.photo')} />
         ) : (
           <InitialsTile name={name} size={PORTRAIT} />
         )}
@@ -46,10 +46,10 @@ export function ProfileHeading() {
             {
               name: 'name',
               kind: 'text',
-              label: t('users.fields.name'),
+              label: t('common.name'),
               input: {autoCapitalize: 'words', autoComplete: 'name'},
             },
-            {name: 'photoUrl', kind: 'photos', label: t('profile.photo'), optional: true},
+            {name: 'photoUrl', kind: 'photos', label: t('common.photo'), optional: true},
           ]}
           successMessage={t('common.saved')}
           onSubmit={update}

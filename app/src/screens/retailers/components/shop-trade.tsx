@@ -30,7 +30,7 @@ export function ShopTrade({shop}: {shop: Shop}) {
       {status === 'active' && (
         <Button
           icon="cart-plus"
-          label={t('retailers.bookOrder')}
+          label={t('catalogue.book.title')}
           onPress={() => navigation.navigate('RetailerCatalogue', {retailerId})}
         />
       )}

@@ -55,7 +55,7 @@ export function NewRuleSheet({role, onCreated, onClose}: NewRuleSheetProps) {
         {
           name: 'productId',
           kind: 'picker',
-          label: t('rewards.rules.part'),
+          label: t('common.part'),
           placeholder: t('rewards.rules.allParts'),
           optional: true,
           useOptions: useProductOptions,

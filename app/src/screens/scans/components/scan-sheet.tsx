@@ -33,7 +33,7 @@ export function ScanSheet({scan, state, advice, details = [], ...sheet}: ScanShe
             label: t('scans.fields.firstScanned'),
             value: firstScannedAt && formatInstant(firstScannedAt),
           },
-          {label: t('scans.fields.points'), value: formatCount(points)},
+          {label: t('points.title'), value: formatCount(points)},
         ]}
       />
     </Sheet>

@@ -23,7 +23,7 @@ export function StatusFilter({value, onChange}: StatusFilterProps) {
       />
       {open && (
         <ActionSheet
-          title={t('users.fields.status')}
+          title={t('common.status')}
           actions={[undefined, ...userStatuses].map(status => ({
             label: labelOf(status),
             icon: status === value ? 'radiobox-marked' : 'radiobox-blank',

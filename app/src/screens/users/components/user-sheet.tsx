@@ -40,7 +40,7 @@ export function UserSheet({user, role: firstRole = 'retailer', onClose}: UserShe
           options: roles.map(value => ({value, label: t(`common.roles.${value}`)})),
         },
         (role === 'retailer' || !!user?.shopName) && {...shopName, optional: true},
-        role === 'retailer' ? ownerName : {...ownerName, label: t('users.fields.name')},
+        role === 'retailer' ? ownerName : {...ownerName, label: t('common.name')},
         phone,
         {name: 'email', kind: 'email', label: t('users.fields.email'), optional: true},
         role !== 'admin' && region,
