@@ -11,7 +11,7 @@ import {Row, type RowProps} from './row';
 import {Text} from './text';
 import {Touchable} from './touchable';
 
-interface ActionRowProps extends Omit<RowProps, 'trailing'> {
+export interface ActionRowProps extends Omit<RowProps, 'trailing'> {
   actions: readonly MenuAction[];
 }
 

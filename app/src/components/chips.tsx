@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
+import {i18n} from '../i18n';
 import {useWide} from '../theme';
 import {formatCount} from '../utils/numbers';
 import {Icon, type IconName} from './icon';
@@ -14,6 +15,15 @@ export interface Option<Value = string> {
   /** Follows the label, on chips. */
   count?: number;
 }
+
+/** A filter's options, after the "All" that clears it. */
+export const withAll = <Value,>(
+  values: readonly Value[],
+  labelOf: (value: Value) => string,
+): Option<Value | undefined>[] => [
+  {value: undefined, label: i18n.t('common.all')},
+  ...values.map(value => ({value, label: labelOf(value)})),
+];
 
 interface ChipProps {
   label: string;

@@ -29,12 +29,13 @@ export function Details({items}: {items: readonly Detail[]}) {
   );
 }
 
-/** Figures side by side, each under its label. */
+/** Figures side by side, each under its label. More than three keep to columns. */
 export function Figures({items}: {items: readonly Detail[]}) {
+  const width = filled(items).length > 3 ? 'min-w-[88px]' : 'grow';
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-1">
       {filled(items).map(({label, value, tone}) => (
-        <View key={label} accessible className="max-w-full grow">
+        <View key={label} accessible className={`max-w-full ${width}`}>
           <Text variant="small" weight="medium">
             {label}
           </Text>

@@ -2,18 +2,17 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Paged} from '../utils/paged';
-import {useDebounced} from '../utils/use-debounced';
 import {Button, type ButtonProps} from './button';
 import {Chip, type Option} from './chips';
 import {Icon} from './icon';
 import {ListBody} from './paged-list';
-import {SearchBar} from './search-bar';
+import {SearchBar, useSearch} from './search-bar';
 import {Sheet} from './sheet';
 import {Text} from './text';
 import {Touchable} from './touchable';
 
 /** A hook. It runs only while the picker is open, with the search once typing has paused. */
-export type UseOptions = (q: string) => Paged<Option>;
+export type UseOptions = (q?: string) => Paged<Option>;
 
 const marks = {
   radio: {on: 'radiobox-marked', off: 'radiobox-blank'},
@@ -41,8 +40,7 @@ export function PickerSheet({
   onClose,
 }: PickerSheetProps) {
   const {t} = useTranslation();
-  const [typed, setTyped] = useState('');
-  const q = useDebounced(typed.trim());
+  const [q, search] = useSearch();
   const options = useOptions(q);
   const role = multiple ? 'checkbox' : 'radio';
 
@@ -80,7 +78,7 @@ export function PickerSheet({
         list={options}
         keyOf={option => option.value}
         renderItem={renderOption}
-        toolbar={<SearchBar value={typed} onChange={setTyped} placeholder={t('common.search')} />}
+        toolbar={<SearchBar {...search} placeholder={t('common.search')} />}
         searching={!!q}
         filterKey={q}
         empty={{icon: 'playlist-remove', title: t('common.states.nothingToChoose')}}

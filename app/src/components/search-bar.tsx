@@ -1,4 +1,6 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDebounced} from '../utils/use-debounced';
 import {IconButton} from './button';
 import {Icon} from './icon';
 import {Input} from './input';
@@ -8,6 +10,12 @@ interface SearchBarProps {
   onChange(text: string): void;
   /** Says what can be searched for, and names the box. */
   placeholder: string;
+}
+
+/** Gives the search once typing has paused, and the state of its SearchBar. */
+export function useSearch(initial = '') {
+  const [value, onChange] = useState(initial);
+  return [useDebounced(value.trim()) || undefined, {value, onChange}] as const;
 }
 
 export function SearchBar({value, onChange, placeholder}: SearchBarProps) {

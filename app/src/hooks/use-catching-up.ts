@@ -53,7 +53,10 @@ export function useCatchingUp() {
   }, [catchUp, client]);
 }
 
-/** A device that knows it has no network says so in its header, and catches up by itself. */
+/**
+ * For a read that got no reply. A device that knows it has no network needs none: its header says
+ * so, and it catches up by itself.
+ */
 export function useRetryToast() {
   const dispatch = useAppDispatch();
   const failure = useAppSelector(state => state.connection.failedRead);

@@ -1,9 +1,9 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import {readFailed} from '../features/connection.slice';
 import {answerSeen, answerWithdrawn} from '../features/last-seen.slice';
 import {cacheKey} from '../services/api';
-import {isPassing, toFailure} from '../services/failures';
+import {toFailure} from '../services/failures';
 import {useAppDispatch, useAppSelector} from './use-data';
 
 const isSearch = (input: unknown) => input instanceof Object && 'q' in input && !!input.q;
@@ -27,8 +27,11 @@ export function useLastSeen<Answer>(
     else if (read.answer !== undefined) dispatch(answerSeen({key, answer: read.answer}));
   }, [dispatch, key, read.answer, withdrawn]);
 
+  // A read opens with the failure of its last visit, which is no news.
+  const earlier = useRef(error);
   useEffect(() => {
-    if (error && isPassing(error)) dispatch(readFailed(error));
+    if (error && error !== earlier.current && !error.status) dispatch(readFailed(error));
+    earlier.current = error;
   }, [dispatch, error]);
 
   // The copy was stored under this endpoint's own key.

@@ -10,13 +10,13 @@ const asOptions = <Item>(list: Paged<Item>, toOption: (item: Item) => Option): P
   items: list.items?.map(toOption),
 });
 
-export const useRegionOptions = (q: string) =>
+export const useRegionOptions = (q?: string) =>
   asOptions(usePaged(regionsApi.list, {q, active: true}), ({id, name}) => ({
     value: id,
     label: name,
   }));
 
-export const useProductOptions = (q: string) =>
+export const useProductOptions = (q?: string) =>
   asOptions(usePaged(productsApi.list, {q, active: true}), product => ({
     value: product.id,
     label: `${product.partNumber} · ${product.name}`,
@@ -30,8 +30,8 @@ export const useUserOptions = (filters: UserFilters) =>
     detail: [phone && formatPhone(phone), regionName].filter(Boolean).join(' · '),
   }));
 
-export const useSalesmanOptions = (q: string) =>
+export const useSalesmanOptions = (q?: string) =>
   useUserOptions({q, role: 'salesman', status: 'active'});
 
 /** One who has left may still have retailers, or be owed commission. */
-export const useAnySalesmanOptions = (q: string) => useUserOptions({q, role: 'salesman'});
+export const useAnySalesmanOptions = (q?: string) => useUserOptions({q, role: 'salesman'});

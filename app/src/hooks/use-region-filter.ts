@@ -6,7 +6,7 @@ import {useRegionOptions} from './use-options';
 export function useRegionFilter(regionId: string | undefined, onChange: (id?: string) => void) {
   const {t} = useTranslation();
   const title = t('common.region');
-  const named = useRegionOptions('').items?.find(({value}) => value === regionId);
+  const named = useRegionOptions().items?.find(({value}) => value === regionId);
   return {
     title,
     allLabel: t('collections.allRegions'),

@@ -4,7 +4,7 @@ import {i18n} from '../i18n';
 // moment's own Hindi writes Devanagari digits, which the trade does not use.
 moment.defineLocale('hi', {
   months: 'जनवरी फ़रवरी मार्च अप्रैल मई जून जुलाई अगस्त सितंबर अक्टूबर नवंबर दिसंबर'.split(' '),
-  monthsShort: 'जन फ़र मार्च अप्रैल मई जून जुल अग सित अक्टू नव दिस'.split(' '),
+  monthsShort: 'जन॰ फ़र॰ मार्च अप्रैल मई जून जुल॰ अग॰ सित॰ अक्टू॰ नव॰ दिस॰'.split(' '),
 });
 moment.locale('en');
 

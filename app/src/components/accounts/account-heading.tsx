@@ -6,7 +6,7 @@ import {Photo} from '../photo';
 import {StatusChip} from '../status-chip';
 import {Text} from '../text';
 import {InitialsTile} from '../tile';
-import {standingStatus} from './standing';
+import {accountName, personName, standingStatus} from './standing';
 
 const PORTRAIT = 56;
 
@@ -21,15 +21,17 @@ export function AccountHeading({account}: {account: User}) {
         {photoUrl ? (
           <Photo source={photoUrl} size={PORTRAIT} label={name} />
         ) : (
-          <InitialsTile name={shopName ?? name} size={PORTRAIT} />
+          <InitialsTile name={accountName(account)} size={PORTRAIT} />
         )}
         <View className="flex-1">
           <Text variant="heading" role="heading" aria-level={2}>
-            {shopName ?? name}
+            {accountName(account)}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="caption" className="max-w-full">
-              {[shopName && name, t(`common.roles.${role}`)].filter(Boolean).join(' · ')}
+              {[shopName && personName(account), t(`common.roles.${role}`)]
+                .filter(Boolean)
+                .join(' · ')}
             </Text>
             {status && <StatusChip {...status} />}
           </View>

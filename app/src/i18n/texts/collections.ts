@@ -4,7 +4,6 @@ export const collections = {
   texts: {
     title: ['Collections', 'वसूली'],
     dues: ['Dues', 'बकाया'],
-    followUp: ['Follow-up', 'फ़ॉलो-अप'],
     search: ['Shop, owner or phone', 'दुकान, मालिक या फ़ोन'],
     toCollect: ['To collect in all', 'कुल वसूली बाकी'],
     dueToday: ['Due today', 'आज बात करनी है'],

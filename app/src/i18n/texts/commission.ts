@@ -35,7 +35,7 @@ export const commission = {
       entries_one: ['In {{count}} entry below', 'नीचे की {{count}} एंट्री में'],
       entries_other: ['In {{count, grouped}} entries below', 'नीचे की {{count, grouped}} एंट्री में'],
       chooseSalesman: [
-        'Choose a salesman to mark all of his as paid at once.',
+        'Choose a salesman to mark all of his commission as paid at once.',
         'पूरा कमीशन एक साथ चुकाया दर्ज करने के लिए सेल्समैन चुनें।',
       ],
     },

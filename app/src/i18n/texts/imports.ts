@@ -8,7 +8,7 @@ export const imports = {
     exports: ['Exports', 'एक्सपोर्ट'],
     exportsHint: [
       'Open the list of products, orders, payments, dues, commission or scans, set its filters, and use the export button at the top.',
-      'प्रोडक्ट, ऑर्डर, पेमेंट, बकाया, कमीशन या स्कैन की लिस्ट खोलें, फ़िल्टर चुनें और ऊपर का एक्सपोर्ट बटन दबाएँ।',
+      'पार्ट, ऑर्डर, पेमेंट, बकाया, कमीशन या स्कैन की लिस्ट खोलें, फ़िल्टर चुनें और ऊपर का एक्सपोर्ट बटन दबाएँ।',
     ],
     atDesk: ['Files are imported at the desk', 'फ़ाइलें डेस्क पर इम्पोर्ट होती हैं'],
     atDeskHint: [
@@ -18,15 +18,15 @@ export const imports = {
     firstSteps: ['Starting out', 'शुरुआत ऐसे करें'],
     firstStepsHint: [
       'Add your regions under Manage. Then import parts and prices, users and opening dues, in that order.',
-      'मैनेज में अपने क्षेत्र जोड़ें। फिर इसी क्रम में पार्ट और दाम, यूज़र और पुराना बकाया इम्पोर्ट करें।',
+      'मैनेज में अपने क्षेत्र जोड़ें। फिर इसी क्रम में पार्ट और रेट, यूज़र और पुराना बकाया इम्पोर्ट करें।',
     ],
     whatToImport: ['What to import', 'क्या इम्पोर्ट करना है'],
     kinds: {
       catalogue: {
-        name: ['Parts and prices', 'पार्ट और दाम'],
+        name: ['Parts and prices', 'पार्ट और रेट'],
         about: [
           'A row for each part and region. Parts without prices are fine, and so are prices alone for parts that you already have. A blank cell leaves a value as it is.',
-          'हर पार्ट और क्षेत्र की एक लाइन। बिना दाम के पार्ट चलेंगे, और पहले से मौजूद पार्ट के सिर्फ़ दाम भी। खाली सेल से कुछ नहीं बदलता।',
+          'हर पार्ट और क्षेत्र की एक लाइन। बिना रेट के पार्ट चलेंगे, और पहले से मौजूद पार्ट के सिर्फ़ रेट भी। खाली सेल से कुछ नहीं बदलता।',
         ],
       },
       users: {
@@ -39,14 +39,14 @@ export const imports = {
       'opening-dues': {
         name: ['Opening dues', 'पुराना बकाया'],
         about: [
-          "What each retailer owes when you start: Tally's Bills Receivable report, with advances marked Cr. Import it before any other bill or payment.",
+          'What each retailer owes when you start: Tally’s Bills Receivable report, with advances marked Cr. Import it before any other bill or payment.',
           'शुरुआत में हर रिटेलर का बकाया: Tally की Bills Receivable रिपोर्ट, जिसमें एडवांस पर Cr लिखा हो। इसे किसी भी बिल या पेमेंट से पहले इम्पोर्ट करें।',
         ],
       },
       bills: {
         name: ['Bills', 'बिल'],
         about: [
-          "The day's invoices at their full amounts. Name each retailer by phone number, tax ID or shop name. No bill is debited twice.",
+          'The day’s invoices at their full amounts. Name each retailer by phone number, GSTIN or shop name. No bill is debited twice.',
           'दिन भर के बिल, पूरी रकम के साथ। रिटेलर का फ़ोन नंबर, GSTIN या दुकान का नाम लिखें। कोई बिल दो बार नहीं चढ़ता।',
         ],
       },
@@ -81,10 +81,10 @@ export const imports = {
     created: ['New', 'नया'],
     updated: ['Changed', 'बदला'],
     unchanged: ['Unchanged', 'पहले जैसा'],
-    total: ['File total', 'फ़ाइल का जोड़'],
+    total: ['File total', 'फ़ाइल की कुल रकम'],
     checkTotal: [
       'Check the total against your books. Once imported, an entry can only be reversed, one at a time.',
-      'जोड़ को अपने बही-खाते से मिला लें। इम्पोर्ट के बाद एंट्री सिर्फ़ एक-एक करके रद्द हो सकती है।',
+      'कुल रकम को अपने बही-खाते से मिला लें। इम्पोर्ट के बाद एंट्री सिर्फ़ एक-एक करके रिवर्स हो सकती है।',
     ],
     columnsTitle: ['Columns', 'कॉलम'],
     matched: ['Matched', 'पहचाने गए'],
@@ -104,12 +104,12 @@ export const imports = {
       region: ['Region', 'क्षेत्र'],
       unitPrice: ['Unit price', 'एक नग का रेट'],
       mrp: ['MRP', 'MRP'],
-      role: ['Role', 'भूमिका'],
+      role: ['Role', 'रोल'],
       phone: ['Phone', 'फ़ोन'],
-      email: ['E-mail', 'ईमेल'],
+      email: ['E-mail', 'ई-मेल'],
       shopName: ['Shop name', 'दुकान का नाम'],
       address: ['Address', 'पता'],
-      taxId: ['Tax ID', 'GST नंबर'],
+      taxId: ['Tax ID', 'GSTIN'],
       salesmanPhone: ['Salesman phone', 'सेल्समैन का फ़ोन'],
       retailer: ['Retailer', 'रिटेलर'],
       billNo: ['Bill number', 'बिल नंबर'],
@@ -152,7 +152,7 @@ export const imports = {
     retailer_ambiguous: 'इससे कई रिटेलर मिलते हैं। इसकी जगह फ़ोन नंबर लिखें।',
     order_unknown: 'इस रिटेलर का इस नंबर का कोई ऑर्डर नहीं है।',
     bill_differs: 'यह बिल नंबर {{shop}} के खाते में {{amount}} के लिए पहले से दर्ज है।',
-    entry_was_reversed: 'यह पहले दर्ज होकर रद्द हो चुका है। यह लाइन हटाएँ, या इसे खाते में जाकर जोड़ें।',
+    entry_was_reversed: 'यह पहले दर्ज होकर रिवर्स हो चुका है। यह लाइन हटाएँ, या इसे खाते में जाकर जोड़ें।',
     ledger_in_use:
       'इस रिटेलर के खाते में दूसरी एंट्री हैं, इसलिए पुराने बकाये से कोई पेमेंट दो बार गिना जा सकता है। इसे खाते में जाकर जोड़ें।',
   },

@@ -20,7 +20,7 @@ export const collectionsScreens: Screens<CollectionsParams> = {
   },
   CollectionNotes: {
     component: CollectionNotesScreen,
-    title: 'collections.followUp',
+    title: 'retailers.notes',
     path: 'retailers/:retailerId/notes',
     roles: ['salesman', 'admin'],
   },

@@ -2,31 +2,26 @@ import {type BatchStatus, batchStatuses} from '@brakeline/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AddButton, FilterChips, PagedList, SearchBar} from '../../components';
+import {AddButton, FilterChips, PagedList, SearchBar, useSearch, withAll} from '../../components';
 import {usePaged} from '../../hooks/use-paged';
 import {batchesApi} from '../../services/batches.api';
-import {useDebounced} from '../../utils/use-debounced';
 import {BatchRow} from './components/batch-row';
 import {NewBatchSheet} from './components/new-batch-sheet';
 
 export function BatchesScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [typed, setTyped] = useState('');
+  const [q, search] = useSearch();
   const [status, setStatus] = useState<BatchStatus>();
   const [creating, setCreating] = useState(false);
-  const q = useDebounced(typed.trim()) || undefined;
   const list = usePaged(batchesApi.list, {q, status});
 
   const toolbar = (
     <>
-      <SearchBar value={typed} onChange={setTyped} placeholder={t('batches.search')} />
-      <FilterChips<BatchStatus | undefined>
+      <SearchBar {...search} placeholder={t('batches.search')} />
+      <FilterChips
         label={t('common.status')}
-        options={[
-          {value: undefined, label: t('common.all')},
-          ...batchStatuses.map(value => ({value, label: t(`batches.statuses.${value}`)})),
-        ]}
+        options={withAll(batchStatuses, value => t(`batches.statuses.${value}`))}
         value={status}
         onChange={setStatus}
       />

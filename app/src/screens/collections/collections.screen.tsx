@@ -3,20 +3,18 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {PagedList, SearchBar, SectionTitle} from '../../components';
-import {DuesCard} from '../../components/dues-card';
+import {PagedList, SearchBar, SectionTitle, useSearch} from '../../components';
+import {DuesCard} from '../../components/ledger/dues-card';
 import {usePaged} from '../../hooks/use-paged';
 import {collectionsApi} from '../../services/collections.api';
-import {useDebounced} from '../../utils/use-debounced';
 import {CollectionRow} from './components/collection-row';
 import {NoteSheet} from './components/note-sheet';
 
 export function CollectionsScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [typed, setTyped] = useState('');
+  const [q, search] = useSearch();
   const [noting, setNoting] = useState<Collection>();
-  const q = useDebounced(typed.trim()) || undefined;
   const collections = usePaged(collectionsApi.list, {q});
   const totals = collections.firstPage;
 
@@ -43,9 +41,7 @@ export function CollectionsScreen() {
         list={collections}
         keyOf={({retailerId}) => retailerId}
         renderItem={renderItem}
-        toolbar={
-          <SearchBar value={typed} onChange={setTyped} placeholder={t('collections.search')} />
-        }
+        toolbar={<SearchBar {...search} placeholder={t('collections.search')} />}
         header={
           totals &&
           !q && <DuesCard label={t('collections.toCollect')} amount={totals.owed} dues={totals} />

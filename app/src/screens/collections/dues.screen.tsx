@@ -2,46 +2,49 @@ import {exportRoutes, formatRupees} from '@brakeline/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChipBar, FilterChips, PagedList, PickerFilter, Row, SearchBar} from '../../components';
-import {AgeingBar, DuesCard} from '../../components/dues-card';
+import {
+  ChipBar,
+  FilterChips,
+  PagedList,
+  PickerFilter,
+  Row,
+  SearchBar,
+  useSearch,
+  withAll,
+} from '../../components';
+import {AgeingBar, DuesCard} from '../../components/ledger/dues-card';
 import {useExportButton} from '../../hooks/use-export-button';
 import {usePaged} from '../../hooks/use-paged';
 import {useRegionFilter} from '../../hooks/use-region-filter';
 import {collectionsApi} from '../../services/collections.api';
 import type {ScreenProps} from '../../utils/screen-props';
-import {useDebounced} from '../../utils/use-debounced';
 
 export function DuesScreen({route: {params = {}}}: ScreenProps<'Dues'>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [typed, setTyped] = useState('');
+  const [q, search] = useSearch();
   const [lateBy, setLateBy] = useState(params.lateBy);
   const [regionId, setRegionId] = useState(params.regionId);
   const regionFilter = useRegionFilter(regionId, setRegionId);
-  const q = useDebounced(typed.trim()) || undefined;
   const filters = {q, regionId, lateBy};
   const debtors = usePaged(collectionsApi.dues, filters);
   useExportButton(exportRoutes.ageing, filters);
   const totals = debtors.firstPage;
 
-  const header = (
+  const toolbar = (
     <>
-      <ChipBar>
-        <PickerFilter {...regionFilter} />
-      </ChipBar>
-      {totals && !q && (
-        <DuesCard label={t('collections.toCollect')} amount={totals.owed} dues={totals} />
-      )}
+      <SearchBar {...search} placeholder={t('collections.search')} />
       <FilterChips
         label={t('collections.lateness')}
-        options={[
-          {value: undefined, label: t('common.all')},
-          {value: 0, label: t('ledger.states.overdue')},
-          ...[30, 60, 90].map(days => ({value: days, label: t('collections.lateBy', {days})})),
-        ]}
+        options={withAll([0, 30, 60, 90], days =>
+          days ? t('collections.lateBy', {days}) : t('ledger.states.overdue'),
+        )}
         value={lateBy}
         onChange={setLateBy}
       />
+      <ChipBar>
+        <PickerFilter {...regionFilter} />
+      </ChipBar>
     </>
   );
 
@@ -59,11 +62,12 @@ export function DuesScreen({route: {params = {}}}: ScreenProps<'Dues'>) {
           <AgeingBar ageing={ageing} />
         </Row>
       )}
-      toolbar={
-        <SearchBar value={typed} onChange={setTyped} placeholder={t('collections.search')} />
+      toolbar={toolbar}
+      header={
+        totals &&
+        !q && <DuesCard label={t('collections.toCollect')} amount={totals.owed} dues={totals} />
       }
-      header={header}
-      filterKey={q}
+      filterKey={JSON.stringify(filters)}
       searching={!!q}
       empty={{
         icon: 'check-all',

@@ -4,9 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {
   ChipBar,
   FilterChips,
-  type Option,
   PagedList,
   PickerFilter,
+  withAll,
+  type Option,
   type UseOptions,
 } from '../../components';
 import {useUserOptions} from '../../hooks/use-options';
@@ -39,6 +40,12 @@ export function AuditTrailScreen() {
 
   const toolbar = (
     <>
+      <FilterChips
+        label={t('audit.type')}
+        options={withAll(auditRecordTypes, value => t(`audit.types.${value}`))}
+        value={recordType}
+        onChange={setRecordType}
+      />
       <ChipBar>
         <PickerFilter
           title={t('audit.record')}
@@ -55,15 +62,6 @@ export function AuditTrailScreen() {
           onChange={setAdmin}
         />
       </ChipBar>
-      <FilterChips
-        label={t('audit.type')}
-        options={[
-          {value: undefined, label: t('common.all')},
-          ...auditRecordTypes.map(value => ({value, label: t(`audit.types.${value}`)})),
-        ]}
-        value={recordType}
-        onChange={setRecordType}
-      />
     </>
   );
 

@@ -8,7 +8,7 @@ import {formatDay} from '../../utils/dates';
 
 const openBillsOf = (retailerId: string): UseOptions =>
   function useOpenBills(q) {
-    const bills = usePaged(ledgerApi.openItems, {retailerId, type: 'bill', q: q || undefined});
+    const bills = usePaged(ledgerApi.openItems, {retailerId, type: 'bill', q});
     const items = bills.items?.map(({refId, reference, open, dueDate}) => ({
       value: refId,
       label: reference,
@@ -19,7 +19,7 @@ const openBillsOf = (retailerId: string): UseOptions =>
 
 const deliveredOrdersOf = (retailerId: string): UseOptions =>
   function useDeliveredOrders(q) {
-    const orders = usePaged(ordersApi.list, {retailerId, status: 'delivered', q: q || undefined});
+    const orders = usePaged(ordersApi.list, {retailerId, status: 'delivered', q});
     const items = orders.items?.map(({id, number, total, createdAt}) => ({
       value: id,
       label: i18n.t('orders.numbered', {number}),

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ButtonPair, PagedList, SectionTitle} from '../../components';
-import {BalanceCard} from '../../components/dues-card';
+import {BalanceCard} from '../../components/ledger/dues-card';
 import {usePaged} from '../../hooks/use-paged';
 import {useUser} from '../../hooks/use-session';
 import {ledgerApi} from '../../services/ledger.api';

@@ -2,7 +2,7 @@ import {formatRupees, type OpenItem} from '@brakeline/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice, PagedList, Row, Text} from '../../components';
-import {BalanceCard} from '../../components/dues-card';
+import {BalanceCard} from '../../components/ledger/dues-card';
 import {entryName} from '../../components/ledger/entry-name';
 import {usePaged} from '../../hooks/use-paged';
 import {ledgerApi} from '../../services/ledger.api';

@@ -8,6 +8,7 @@ import {
   Card,
   Details,
   Notice,
+  PhotoDetail,
   QueryView,
   Row,
   Screen,
@@ -16,7 +17,6 @@ import {
 } from '../../components';
 import {PaymentReview} from '../../components/payments/payment-review';
 import {paymentName, paymentStatus} from '../../components/payments/payment-row';
-import {PhotoDetail} from '../../components/photo-detail';
 import {useRead} from '../../hooks/use-read';
 import {useUser} from '../../hooks/use-session';
 import {useWrite} from '../../hooks/use-write';

@@ -9,6 +9,8 @@ import {
   PagedList,
   PickerFilter,
   SearchBar,
+  useSearch,
+  withAll,
 } from '../../components';
 import {PaymentRow} from '../../components/payments/payment-row';
 import {useExportButton} from '../../hooks/use-export-button';
@@ -17,17 +19,15 @@ import {useRegionFilter} from '../../hooks/use-region-filter';
 import {paymentsApi} from '../../services/payments.api';
 import type {DateRange} from '../../utils/date-ranges';
 import type {ScreenProps} from '../../utils/screen-props';
-import {useDebounced} from '../../utils/use-debounced';
 
 export function PaymentListScreen({route: {params = {}}}: ScreenProps<'PaymentList'>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [typed, setTyped] = useState('');
+  const [q, search] = useSearch();
   const [status, setStatus] = useState(params.status);
   const [days, setDays] = useState<DateRange>({from: params.from, to: params.to});
   const [regionId, setRegionId] = useState(params.regionId);
   const regionFilter = useRegionFilter(regionId, setRegionId);
-  const q = useDebounced(typed.trim()) || undefined;
   const filters = {q, status, regionId, ...days};
   const payments = usePaged(paymentsApi.list, filters);
   useExportButton(exportRoutes.payments, filters);
@@ -43,13 +43,10 @@ export function PaymentListScreen({route: {params = {}}}: ScreenProps<'PaymentLi
       )}
       toolbar={
         <>
-          <SearchBar value={typed} onChange={setTyped} placeholder={t('collections.search')} />
+          <SearchBar {...search} placeholder={t('collections.search')} />
           <FilterChips
             label={t('common.status')}
-            options={[undefined, ...paymentStatuses].map(value => ({
-              value,
-              label: t(value ? `payments.statuses.${value}` : 'common.all'),
-            }))}
+            options={withAll(paymentStatuses, value => t(`payments.statuses.${value}`))}
             value={status}
             onChange={setStatus}
           />

@@ -2,9 +2,16 @@ import type {Product} from '@brakeline/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionRow, EmptyState, Photo, QueryView, Screen, SectionTitle} from '../../components';
+import {
+  ActionRow,
+  editableRow,
+  EmptyState,
+  Photo,
+  QueryView,
+  Screen,
+  SectionTitle,
+} from '../../components';
 import {together} from '../../utils/paged';
-import {editableRow} from './editable-row';
 import {useRead} from '../../hooks/use-read';
 import {useWrite} from '../../hooks/use-write';
 import {pricesApi, productsApi, regionsApi} from '../../services/catalogue.api';
@@ -18,7 +25,7 @@ function Summary({product}: {product: Product}) {
   return (
     <>
       <ActionRow
-        {...editableRow(product, {onEdit: () => setEditing(true), update})}
+        {...editableRow(product, () => setEditing(true), update)}
         leading={<Photo source={product.imageUrl} size={72} icon="disc" />}
         overline={product.partNumber}
         title={product.name}

@@ -2,21 +2,27 @@ import {exportRoutes, type Product} from '@brakeline/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionRow, AddButton, FilterChips, PagedList, Photo, SearchBar} from '../../components';
-import {editableRow} from './editable-row';
+import {
+  ActionRow,
+  AddButton,
+  editableRow,
+  FilterChips,
+  PagedList,
+  Photo,
+  SearchBar,
+  useSearch,
+} from '../../components';
 import {useExportButton} from '../../hooks/use-export-button';
 import {usePaged} from '../../hooks/use-paged';
 import {useWrite} from '../../hooks/use-write';
 import {productsApi} from '../../services/catalogue.api';
-import {useDebounced} from '../../utils/use-debounced';
 import {EditProductSheet, NewProductSheet} from './components/product-sheets';
 
 export function ProductsScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [typed, setTyped] = useState('');
+  const [q, search] = useSearch();
   const [active, setActive] = useState<boolean>();
-  const q = useDebounced(typed.trim());
   const filters = {q, active};
   const products = usePaged(productsApi.list, filters);
   useExportButton(exportRoutes.catalogue, filters);
@@ -31,7 +37,7 @@ export function ProductsScreen() {
         keyOf={product => product.id}
         renderItem={product => (
           <ActionRow
-            {...editableRow(product, {onEdit: setEditing, update})}
+            {...editableRow(product, () => setEditing(product), update)}
             leading={<Photo source={product.imageUrl} size={52} icon="disc" />}
             overline={product.partNumber}
             title={product.name}
@@ -41,7 +47,7 @@ export function ProductsScreen() {
         )}
         toolbar={
           <>
-            <SearchBar value={typed} onChange={setTyped} placeholder={t('catalogue.search')} />
+            <SearchBar {...search} placeholder={t('catalogue.search')} />
             <FilterChips
               label={t('common.status')}
               options={[

@@ -1,17 +1,22 @@
 import {regionRoutes, type Region} from '@brakeline/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionRow, AddButton, FormSheet, PagedList, SearchBar} from '../../components';
+import {
+  ActionRow,
+  AddButton,
+  editableRow,
+  FormSheet,
+  PagedList,
+  SearchBar,
+  useSearch,
+} from '../../components';
 import {usePaged} from '../../hooks/use-paged';
 import {useWrite} from '../../hooks/use-write';
 import {regionsApi} from '../../services/catalogue.api';
-import {useDebounced} from '../../utils/use-debounced';
-import {editableRow} from './editable-row';
 
 export function RegionsScreen() {
   const {t} = useTranslation();
-  const [typed, setTyped] = useState('');
-  const q = useDebounced(typed.trim());
+  const [q, search] = useSearch();
   const regions = usePaged(regionsApi.list, {q});
   const [create] = useWrite(regionsApi.create);
   const [update] = useWrite(regionsApi.update);
@@ -33,12 +38,10 @@ export function RegionsScreen() {
           <ActionRow
             icon="map-marker-outline"
             title={region.name}
-            {...editableRow(region, {onEdit: setEditing, update})}
+            {...editableRow(region, () => setEditing(region), update)}
           />
         )}
-        toolbar={
-          <SearchBar value={typed} onChange={setTyped} placeholder={t('manage.regions.search')} />
-        }
+        toolbar={<SearchBar {...search} placeholder={t('manage.regions.search')} />}
         searching={!!q}
         filterKey={q}
         empty={{

@@ -16,15 +16,16 @@ import {
   PickerFilter,
   Row,
   SearchBar,
+  useSearch,
 } from '../../components';
 import {useExportButton} from '../../hooks/use-export-button';
+import {useUnsent} from '../../hooks/use-outbox';
 import {useRegionFilter} from '../../hooks/use-region-filter';
 import {usePaged} from '../../hooks/use-paged';
 import {useUser} from '../../hooks/use-session';
 import {ordersApi} from '../../services/orders.api';
 import {formatDay} from '../../utils/dates';
 import type {ScreenProps} from '../../utils/screen-props';
-import {useDebounced} from '../../utils/use-debounced';
 import {UnsentOrders} from './components/unsent-orders';
 import {statusChip, statusLooks} from './order-status';
 
@@ -65,14 +66,16 @@ function ReportFilters({
 export function OrdersScreen({route}: ScreenProps<'OrderList'>) {
   const {t} = useTranslation();
   const {role} = useUser();
-  const [typed, setTyped] = useState('');
+  const [q, search] = useSearch();
   const [chosen, setChosen] = useState(route.params ?? {});
   const choose = (changes: OrderFilters) => setChosen({...chosen, ...changes});
-  const filters = {...chosen, q: useDebounced(typed.trim())};
+  const filters = {...chosen, q};
   const orders = usePaged(ordersApi.list, filters);
   useExportButton(exportRoutes.orders, filters);
   const statuses = new Set([undefined, route.params?.status, ...orderStatuses]);
-  const narrowed = !!(filters.q || filters.status);
+  const unsent = useUnsent('order', orders.items).filter(
+    ({input}) => !filters.retailerId || input.retailerId === filters.retailerId,
+  );
 
   return (
     <PagedList
@@ -82,8 +85,7 @@ export function OrdersScreen({route}: ScreenProps<'OrderList'>) {
       toolbar={
         <>
           <SearchBar
-            value={typed}
-            onChange={setTyped}
+            {...search}
             placeholder={t(role === 'retailer' ? 'orders.searchOwn' : 'orders.search')}
           />
           <FilterChips
@@ -98,8 +100,8 @@ export function OrdersScreen({route}: ScreenProps<'OrderList'>) {
           {role === 'admin' && <ReportFilters filters={filters} onChange={choose} />}
         </>
       }
-      header={!narrowed && <UnsentOrders retailerId={filters.retailerId} arrived={orders.items} />}
-      searching={!!filters.q}
+      header={!q && !filters.status && unsent.length > 0 && <UnsentOrders items={unsent} />}
+      searching={!!q}
       filterKey={JSON.stringify(filters)}
       empty={{icon: 'truck-outline', title: t('orders.empty'), message: t('orders.emptyHint')}}
     />

@@ -8,12 +8,13 @@ import {
   DateRangeFilter,
   FilterChips,
   Notice,
-  type Option,
   PagedList,
   PickerFilter,
+  withAll,
+  type Option,
 } from '../../components';
 import {useExportButton} from '../../hooks/use-export-button';
-import {useUserOptions} from '../../hooks/use-options';
+import {useAnySalesmanOptions} from '../../hooks/use-options';
 import {usePaged} from '../../hooks/use-paged';
 import {useRead} from '../../hooks/use-read';
 import {useRegionFilter} from '../../hooks/use-region-filter';
@@ -25,9 +26,6 @@ import {CommissionRow} from './components/commission-row';
 import {MarkPaidButton, PayoutCard} from './components/paying';
 
 export type CommissionListParams = Pick<CommissionFilters, 'status' | 'regionId' | 'from' | 'to'>;
-
-/** One who has left may still be owed. */
-const useEverySalesman = (q: string) => useUserOptions({q, role: 'salesman'});
 
 export function CommissionListScreen({route: {params}}: ScreenProps<'CommissionList'>) {
   const {t} = useTranslation();
@@ -46,26 +44,23 @@ export function CommissionListScreen({route: {params}}: ScreenProps<'CommissionL
 
   const toolbar = (
     <>
+      <FilterChips
+        label={t('common.status')}
+        options={withAll(commissionStatuses, value => t(`commission.statuses.${value}`))}
+        value={status}
+        onChange={setStatus}
+      />
       <ChipBar>
         <PickerFilter
           title={t('common.roles.salesman')}
           allLabel={t('commission.allSalesmen')}
-          useOptions={useEverySalesman}
+          useOptions={useAnySalesmanOptions}
           value={salesman}
           onChange={setSalesman}
         />
         <DateRangeFilter clearable value={days} onChange={setDays} />
         <PickerFilter {...regionFilter} />
       </ChipBar>
-      <FilterChips
-        label={t('common.status')}
-        options={[
-          {value: undefined, label: t('common.all')},
-          ...commissionStatuses.map(value => ({value, label: t(`commission.statuses.${value}`)})),
-        ]}
-        value={status}
-        onChange={setStatus}
-      />
     </>
   );
 

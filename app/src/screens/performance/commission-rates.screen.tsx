@@ -1,17 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PagedList, Row, SearchBar, SectionTitle} from '../../components';
+import {PagedList, Row, SearchBar, SectionTitle, useSearch} from '../../components';
 import {usePaged} from '../../hooks/use-paged';
 import {commissionRatesApi} from '../../services/commission.api';
 import {formatRate} from '../../utils/numbers';
-import {useDebounced} from '../../utils/use-debounced';
 import {type RateHolder, RateSheet} from './components/rate-sheet';
 
 export function CommissionRatesScreen() {
   const {t} = useTranslation();
-  const [typed, setTyped] = useState('');
+  const [q, search] = useSearch();
   const [editing, setEditing] = useState<RateHolder>();
-  const q = useDebounced(typed.trim());
   const rates = usePaged(commissionRatesApi.list, {q});
   const company = {name: t('commission.rates.company'), rate: rates.firstPage?.companyRate ?? null};
   const percent = (rate: number | null) =>
@@ -35,13 +33,7 @@ export function CommissionRatesScreen() {
     <>
       <PagedList
         list={rates}
-        toolbar={
-          <SearchBar
-            value={typed}
-            onChange={setTyped}
-            placeholder={t('commission.searchSalesmen')}
-          />
-        }
+        toolbar={<SearchBar {...search} placeholder={t('commission.searchSalesmen')} />}
         header={header}
         searching={!!q}
         filterKey={q}

@@ -1,11 +1,10 @@
 import {formatRupees, type SalesmanTarget} from '@brakeline/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PagedList, Row, SearchBar} from '../../components';
+import {PagedList, Row, SearchBar, useSearch} from '../../components';
 import {usePaged} from '../../hooks/use-paged';
 import {targetsApi} from '../../services/commission.api';
 import {dateRanges} from '../../utils/date-ranges';
-import {useDebounced} from '../../utils/use-debounced';
 import {MonthStepper} from './components/month-stepper';
 import {TargetBar, targetStatus} from './components/target-progress';
 import {TargetSheet} from './components/target-sheet';
@@ -13,9 +12,8 @@ import {TargetSheet} from './components/target-sheet';
 export function TargetsScreen() {
   const {t} = useTranslation();
   const [month, setMonth] = useState(dateRanges.thisMonth().from);
-  const [typed, setTyped] = useState('');
+  const [q, search] = useSearch();
   const [editing, setEditing] = useState<SalesmanTarget>();
-  const q = useDebounced(typed.trim());
   const targets = usePaged(targetsApi.list, {month, q});
   return (
     <>
@@ -24,11 +22,7 @@ export function TargetsScreen() {
         toolbar={
           <>
             <MonthStepper month={month} onChange={setMonth} />
-            <SearchBar
-              value={typed}
-              onChange={setTyped}
-              placeholder={t('commission.searchSalesmen')}
-            />
+            <SearchBar {...search} placeholder={t('commission.searchSalesmen')} />
           </>
         }
         searching={!!q}

@@ -1,10 +1,17 @@
 import {formatPhone} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Card, FilterChips, Screen, SectionTitle, Text} from '../../components';
+import {
+  Button,
+  Card,
+  FilterChips,
+  LanguageChips,
+  Screen,
+  SectionTitle,
+  Text,
+} from '../../components';
 import {AccountDetails} from '../../components/accounts/account-details';
 import {DeletionOffer} from '../../components/accounts/deletion-offer';
-import {LanguageChips} from '../../components/language-chips';
 import {useConfirmedSignOut} from '../../hooks/use-confirmed-sign-out';
 import {useDeletionOffer} from '../../hooks/use-deletion-offer';
 import {usePreferences} from '../../hooks/use-preferences';

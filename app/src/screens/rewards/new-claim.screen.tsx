@@ -17,7 +17,7 @@ export function NewClaimScreen({route}: ScreenProps<'NewClaim'>) {
   const confirm = useConfirm();
   const {role} = useUser();
   const scanId = route.params?.scanId;
-  const recentScans = useScanOptions('').items ?? [];
+  const recentScans = useScanOptions().items ?? [];
   const incentives = useRead(incentivesApi.all, {}).data;
   const [send] = useWrite(claimsApi.submit);
   const [started, setStarted] = useState(false);

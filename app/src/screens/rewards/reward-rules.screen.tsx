@@ -1,18 +1,16 @@
 import {earningRoles, type EarningRole, type RewardRule} from '@brakeline/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AddButton, FilterChips, PagedList, SearchBar, Text} from '../../components';
+import {AddButton, FilterChips, PagedList, SearchBar, Text, useSearch} from '../../components';
 import {usePaged} from '../../hooks/use-paged';
 import {rewardRulesApi} from '../../services/rewards.api';
-import {useDebounced} from '../../utils/use-debounced';
 import {RuleRow} from './components/rule-row';
 import {EditRuleSheet, NewRuleSheet} from './components/rule-sheets';
 
 export function RewardRulesScreen() {
   const {t} = useTranslation();
   const [role, setRole] = useState<EarningRole>('mechanic');
-  const [typed, setTyped] = useState('');
-  const q = useDebounced(typed.trim());
+  const [q, search] = useSearch();
   const rules = usePaged(rewardRulesApi.list, {role, q});
   const [editing, setEditing] = useState<RewardRule | 'new'>();
   const close = () => setEditing(undefined);
@@ -27,7 +25,7 @@ export function RewardRulesScreen() {
         searching={!!q}
         toolbar={
           <>
-            <SearchBar value={typed} onChange={setTyped} placeholder={t('rewards.rules.search')} />
+            <SearchBar {...search} placeholder={t('rewards.rules.search')} />
             <FilterChips
               label={t('rewards.rules.who')}
               options={earningRoles.map(value => ({

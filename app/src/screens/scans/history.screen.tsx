@@ -2,9 +2,8 @@ import type {ScanFilters} from '@brakeline/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SearchBar} from '../../components';
+import {SearchBar, useSearch} from '../../components';
 import {useOutboxItems, useUnsent} from '../../hooks/use-outbox';
-import {useDebounced} from '../../utils/use-debounced';
 import {CheckedNotice} from './components/checked-notice';
 import {SendTomorrowButton} from './components/next-steps';
 import {OwnScans} from './components/own-scans';
@@ -35,15 +34,14 @@ function Queue() {
 export function HistoryScreen() {
   const {t} = useTranslation();
   const queue = useOutboxItems('scan');
-  const [typed, setTyped] = useState('');
+  const [q, search] = useSearch();
   const [result, setResult] = useState<ScanFilters['result']>();
-  const q = useDebounced(typed.trim()) || undefined;
   return (
     <OwnScans
       filters={{q, result}}
       toolbar={
         <>
-          <SearchBar value={typed} onChange={setTyped} placeholder={t('scans.history.search')} />
+          <SearchBar {...search} placeholder={t('scans.history.search')} />
           <ResultChips value={result} onChange={setResult} />
         </>
       }

@@ -11,6 +11,7 @@ import {
   PickerFilter,
   Row,
   SearchBar,
+  useSearch,
 } from '../../components';
 import {showCode, verdictOf} from '../../components/scans/verdict';
 import {useExportButton} from '../../hooks/use-export-button';
@@ -20,7 +21,6 @@ import {useRead} from '../../hooks/use-read';
 import {batchesApi} from '../../services/batches.api';
 import {scansApi} from '../../services/scans.api';
 import type {ScreenProps} from '../../utils/screen-props';
-import {useDebounced} from '../../utils/use-debounced';
 import {ResultChips} from './components/result-chips';
 import {ScanRow} from './components/scan-row';
 import {ScanSheet} from './components/scan-sheet';
@@ -47,9 +47,8 @@ export function ScanListScreen({route}: ScreenProps<'ScanList'>) {
   const navigation = useNavigation();
   const {code = '', ...given} = route.params ?? {};
   const [filters, setFilters] = useState(given);
-  const [typed, setTyped] = useState(showCode(code));
+  const [q, search] = useSearch(showCode(code));
   const [opened, setOpened] = useState<ListedScan>();
-  const q = useDebounced(typed.trim()) || undefined;
   const list = usePaged(scansApi.list, {...filters, q});
   useExportButton(exportRoutes.scans, {...filters, q});
 
@@ -63,7 +62,9 @@ export function ScanListScreen({route}: ScreenProps<'ScanList'>) {
 
   const toolbar = (
     <>
-      <SearchBar value={typed} onChange={setTyped} placeholder={t('scans.list.search')} />
+      <SearchBar {...search} placeholder={t('scans.list.search')} />
+
+      <ResultChips value={filters.result} onChange={result => change({result})} />
       <ChipBar>
         <DateRangeFilter clearable value={filters} onChange={change} />
         <PickerFilter {...regionFilter} />
@@ -74,7 +75,6 @@ export function ScanListScreen({route}: ScreenProps<'ScanList'>) {
           onPress={() => change({reported: !filters.reported})}
         />
       </ChipBar>
-      <ResultChips value={filters.result} onChange={result => change({result})} />
     </>
   );
 

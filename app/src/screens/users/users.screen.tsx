@@ -10,13 +10,14 @@ import {
   PickerFilter,
   Row,
   SearchBar,
+  useSearch,
+  withAll,
 } from '../../components';
-import {standingStatus} from '../../components/accounts/standing';
+import {accountName, standingStatus} from '../../components/accounts/standing';
 import {usePaged} from '../../hooks/use-paged';
 import {useRegionFilter} from '../../hooks/use-region-filter';
 import {usersApi} from '../../services/users.api';
 import {useWide} from '../../theme';
-import {useDebounced} from '../../utils/use-debounced';
 import {StatusFilter} from './components/status-filter';
 import {UserSheet} from './components/user-sheet';
 
@@ -30,13 +31,13 @@ const roleTones = {
 function UserRow({user}: {user: User}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {id, role, name, shopName, phone, regionName} = user;
+  const {id, role, phone, regionName} = user;
   return (
     <Row
-      initials={shopName ?? name}
+      initials={accountName(user)}
       tone={roleTones[role]}
       overline={[t(`common.roles.${role}`), regionName].filter(Boolean).join(' · ')}
-      title={shopName ?? name}
+      title={accountName(user)}
       subtitle={phone && formatPhone(phone)}
       status={standingStatus(user)}
       onPress={() => navigation.navigate('UserDetail', {id})}
@@ -46,10 +47,10 @@ function UserRow({user}: {user: User}) {
 
 export function UsersScreen() {
   const {t} = useTranslation();
-  const [typed, setTyped] = useState('');
+  const [q, search] = useSearch();
   const [filters, setFilters] = useState<UserFilters>({});
   const [adding, setAdding] = useState(false);
-  const query = {...filters, q: useDebounced(typed.trim())};
+  const query = {...filters, q};
   const users = usePaged(usersApi.list, query);
   const narrow = (by: UserFilters) => setFilters({...filters, ...by});
   const regionFilter = useRegionFilter(filters.regionId, regionId => narrow({regionId}));
@@ -64,13 +65,10 @@ export function UsersScreen() {
         renderItem={user => <UserRow user={user} />}
         toolbar={
           <>
-            <SearchBar value={typed} onChange={setTyped} placeholder={t('users.search')} />
+            <SearchBar {...search} placeholder={t('users.search')} />
             <FilterChips
               label={t('users.fields.role')}
-              options={[
-                {value: undefined, label: t('common.all')},
-                ...roles.map(value => ({value, label: t(`common.roles.${value}`)})),
-              ]}
+              options={withAll(roles, value => t(`common.roles.${value}`))}
               value={filters.role}
               onChange={role => narrow({role})}
             />

@@ -1,14 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FilterChips, PagedList, SearchBar} from '../../../components';
+import {FilterChips, PagedList, SearchBar, useSearch} from '../../../components';
 import {ClaimActions, needsAdmin} from '../../../components/claims/claim-actions';
 import {ClaimEvidence, hasEvidence} from '../../../components/claims/claim-evidence';
 import {ClaimRow} from '../../../components/claims/claim-row';
 import {usePaged} from '../../../hooks/use-paged';
 import {useWrite} from '../../../hooks/use-write';
 import {claimsApi} from '../../../services/rewards.api';
-import {useDebounced} from '../../../utils/use-debounced';
 
 const queues = ['submitted', 'approved', 'all'] as const;
 
@@ -16,8 +15,7 @@ export function ClaimApprovals() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [queue, setQueue] = useState<(typeof queues)[number]>('submitted');
-  const [typed, setTyped] = useState('');
-  const q = useDebounced(typed.trim());
+  const [q, search] = useSearch();
   const showsAll = queue === 'all';
   const claims = usePaged(
     showsAll ? claimsApi.list : claimsApi.awaiting,
@@ -40,9 +38,7 @@ export function ClaimApprovals() {
             value={queue}
             onChange={setQueue}
           />
-          {showsAll && (
-            <SearchBar value={typed} onChange={setTyped} placeholder={t('claims.review.search')} />
-          )}
+          {showsAll && <SearchBar {...search} placeholder={t('claims.review.search')} />}
         </>
       }
       empty={{

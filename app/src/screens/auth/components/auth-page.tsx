@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {IconTile, Screen, Text, type EmptyStateProps} from '../../../components';
-import {LanguageChips} from '../../../components/language-chips';
+import {IconTile, LanguageChips, Screen, Text, type EmptyStateProps} from '../../../components';
 import {usePreferences} from '../../../hooks/use-preferences';
 
 /** A screen that comes before the tabs, where Profile's choice of language is out of reach. */

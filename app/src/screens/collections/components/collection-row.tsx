@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, IconButton, Row} from '../../../components';
 import {dial} from '../../../components/accounts/call-button';
-import {AgeingBar} from '../../../components/dues-card';
+import {AgeingBar} from '../../../components/ledger/dues-card';
 import {Note, useUnsentNotes} from './note';
 import {RemindButton} from './remind-button';
 

@@ -2,13 +2,13 @@ import {formatRupees} from '@brakeline/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Row, Text, type Status} from '../../../components';
-import {standingStatus} from '../../../components/accounts/standing';
+import {accountName, personName, standingStatus} from '../../../components/accounts/standing';
 import type {Shop} from '../../../hooks/use-shops';
 
 export function ShopRow({shop}: {shop: Shop}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {id, name, shopName, balance, overdue, statusReason} = shop;
+  const {id, shopName, balance, overdue, statusReason} = shop;
 
   function duesStatus(): Status | undefined {
     if (balance < 0) return {label: t('retailers.advance'), tone: 'success'};
@@ -19,9 +19,9 @@ export function ShopRow({shop}: {shop: Shop}) {
 
   return (
     <Row
-      initials={shopName ?? name}
-      title={shopName ?? name}
-      subtitle={shopName && name}
+      initials={accountName(shop)}
+      title={accountName(shop)}
+      subtitle={shopName && personName(shop)}
       value={balance === 0 ? undefined : formatRupees(Math.abs(balance))}
       status={standingStatus(shop) ?? duesStatus()}
       onPress={() => navigation.navigate('RetailerDetail', {id})}>

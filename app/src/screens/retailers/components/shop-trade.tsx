@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, Grid, Row} from '../../../components';
 import {CallButton} from '../../../components/accounts/call-button';
-import {DuesCard} from '../../../components/dues-card';
+import {DuesCard} from '../../../components/ledger/dues-card';
 import {usePaged} from '../../../hooks/use-paged';
 import type {Shop} from '../../../hooks/use-shops';
 import {useTradeLinks} from '../../../hooks/use-trade-links';

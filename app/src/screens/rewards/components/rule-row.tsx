@@ -1,8 +1,7 @@
 import type {RewardRule} from '@brakeline/contract';
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
-import {ActionRow, type Status} from '../../../components';
-import {recordActions} from '../../../components/record-actions';
+import {ActionRow, editableRow, type Status} from '../../../components';
 import {useWrite} from '../../../hooks/use-write';
 import {rewardRulesApi} from '../../../services/rewards.api';
 import {formatDay, today} from '../../../utils/dates';
@@ -25,12 +24,11 @@ export function RuleRow({rule, onEdit}: {rule: RewardRule; onEdit(): void}) {
     : t('rewards.rules.from', {from});
   return (
     <ActionRow
+      {...editableRow(rule, onEdit, update)}
       overline={product?.partNumber ?? t('rewards.rules.allParts')}
       title={t(`rewards.rules.earns.${role}`, {points: t('points.amount', {count})})}
       subtitle={product ? `${days}\n${product.name}` : days}
       status={whyNotInForce(rule, t) ?? {label: t('common.active'), tone: 'success'}}
-      onPress={onEdit}
-      actions={recordActions(rule, onEdit, update)}
     />
   );
 }

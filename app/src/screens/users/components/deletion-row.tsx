@@ -2,6 +2,7 @@ import {formatPhone, type ListedDeletion} from '@brakeline/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button, Notice, Row} from '../../../components';
+import {accountName} from '../../../components/accounts/standing';
 import {useUser} from '../../../hooks/use-session';
 import {formatDay} from '../../../utils/dates';
 import {DuesNotice} from './dues-notice';
@@ -9,16 +10,16 @@ import {DuesNotice} from './dues-notice';
 export function DeletionRow({request, onErase}: {request: ListedDeletion; onErase(): void}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {userId, role, name, shopName, phone, createdAt, erasedAt} = request;
+  const {userId, role, phone, createdAt, erasedAt} = request;
   const isOwn = useUser().id === userId;
   const when = t(erasedAt ? 'users.deletions.doneOn' : 'users.deletions.askedOn', {
     day: formatDay(erasedAt ?? createdAt),
   });
   return (
     <Row
-      initials={shopName ?? name}
+      initials={accountName(request)}
       overline={t(`common.roles.${role}`)}
-      title={shopName ?? name}
+      title={accountName(request)}
       subtitle={phone ? `${formatPhone(phone)} · ${when}` : when}
       onPress={() => navigation.navigate('UserDetail', {id: userId})}>
       {request.balance !== 0 && <DuesNotice balance={request.balance} />}

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {Card, Icon, StatusChip, Text, Touchable} from '../../../components';
-import {standingStatus} from '../../../components/accounts/standing';
+import {accountName, standingStatus} from '../../../components/accounts/standing';
 import type {Shop} from '../../../hooks/use-shops';
 
 interface ShopChoiceProps {
@@ -10,7 +10,7 @@ interface ShopChoiceProps {
 }
 
 export function ShopChoice({shop, checked, onToggle}: ShopChoiceProps) {
-  const {name, shopName, regionName, address} = shop;
+  const {regionName, address} = shop;
   const status = standingStatus(shop);
   return (
     <Card flush>
@@ -26,7 +26,7 @@ export function ShopChoice({shop, checked, onToggle}: ShopChoiceProps) {
         />
         <View className="flex-1">
           <Text variant="strong" numberOfLines={2}>
-            {shopName ?? name}
+            {accountName(shop)}
           </Text>
           <Text variant="caption" numberOfLines={2}>
             {[regionName, address].filter(Boolean).join(' · ')}

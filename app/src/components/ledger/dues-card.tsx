@@ -8,13 +8,13 @@ import {
 } from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {Tone} from '../theme';
-import {formatInstant, formatTime, toDay, today} from '../utils/dates';
-import {SegmentedBar} from './bars';
-import {Card} from './card';
-import {Figures} from './details';
-import {StatusChip} from './status-chip';
-import {Text} from './text';
+import type {Tone} from '../../theme';
+import {formatInstant, formatTime, toDay, today} from '../../utils/dates';
+import {SegmentedBar} from '../bars';
+import {Card} from '../card';
+import {Figures} from '../details';
+import {StatusChip} from '../status-chip';
+import {Text} from '../text';
 
 const tones: Record<AgeingBucket, Tone> = {
   notDue: 'accent',
