@@ -5,18 +5,12 @@ import {
   type OnModuleDestroy,
 } from '@nestjs/common';
 import {sql} from 'drizzle-orm';
-import {
-  type CronItem,
-  Logger as QueueLogger,
-  parseCronItems,
-  run,
-  type Runner,
-  type TaskList,
-} from 'graphile-worker';
+import {type CronItem, parseCronItems, type TaskList} from 'graphile-worker';
 import type * as z from 'zod';
 import {Database} from '../database/database.ts';
 import {withoutQuery} from '../database/errors.ts';
 import type {Transaction} from '../database/transaction.ts';
+import {type JobWorker, startJobWorker} from './job-worker.ts';
 
 export type AddJob<Payload> = (tx: Transaction, payload: Payload) => Promise<void>;
 
@@ -26,7 +20,7 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly logger = new Logger(Jobs.name);
   private readonly tasks: TaskList = {};
   private readonly schedule: CronItem[] = [];
-  private runner?: Runner;
+  private worker?: JobWorker;
 
   constructor(private readonly database: Database) {}
 
@@ -50,20 +44,18 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   async onApplicationBootstrap(): Promise<void> {
-    this.runner = await run({
-      pgPool: this.database.ownerPool,
-      taskList: this.tasks,
-      parsedCronItems: parseCronItems(this.schedule),
-      concurrency: 2,
-      noHandleSignals: true,
-      logger: new QueueLogger(() => (level, message) => {
-        if (['error', 'warning'].includes(level)) this.logger.warn(message);
-      }),
-    });
+    this.worker = await startJobWorker(
+      {
+        pgPool: this.database.ownerPool,
+        taskList: this.tasks,
+        parsedCronItems: parseCronItems(this.schedule),
+      },
+      message => this.logger.warn(message),
+    );
   }
 
   async onModuleDestroy(): Promise<void> {
-    await this.runner?.stop();
+    await this.worker?.stop();
   }
 
   private addTask(name: string, work: (payload: unknown) => Promise<void>): void {

@@ -1,5 +1,6 @@
 import {RESEND_AFTER_SECONDS} from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
+import type pg from 'pg';
 import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 import {Database} from '../../database/database.ts';
 import {DatabaseUnavailable} from '../../database/errors.ts';
@@ -34,9 +35,15 @@ export class SignInLimits {
   private readonly addressFailures;
 
   constructor({ownerPool}: Database) {
+    const storeClient = {
+      query: (query: pg.QueryConfig) =>
+        ownerPool.query(query).catch((cause: unknown) => {
+          throw new DatabaseUnavailable(cause);
+        }),
+    };
     const limiter = (keyPrefix: string, points: number, duration = HOUR) =>
       new RateLimiterPostgres({
-        storeClient: ownerPool,
+        storeClient,
         storeType: 'pool',
         tableName: 'rate_limits',
         tableCreated: true,
@@ -88,7 +95,8 @@ export class SignInLimits {
     await this.take([[this.guessesFromAddress, pair], ...wider]);
     const result = await guess();
     if (result) {
-      await Promise.all([
+      // The code is spent by now, so a failure to clear the counts must not cost the sign-in.
+      await Promise.allSettled([
         giveBack(wider),
         this.guessesFromAddress.delete(pair),
         this.resend.delete(pair),
@@ -106,7 +114,7 @@ export class SignInLimits {
   private async take(counters: Counter[]): Promise<void> {
     for (const [index, [limiter, key]] of counters.entries()) {
       await limiter.consume(key).catch(async (outcome: unknown) => {
-        if (!(outcome instanceof RateLimiterRes)) throw new DatabaseUnavailable(outcome);
+        if (!(outcome instanceof RateLimiterRes)) throw outcome;
         await giveBack(counters.slice(0, index + 1));
         throw this.refusal(limiter, outcome);
       });

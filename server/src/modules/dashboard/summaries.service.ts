@@ -25,7 +25,7 @@ export class SummariesService {
   }
 
   summarise(): Promise<void> {
-    return this.database.owner.transaction(async db => {
+    return this.database.asOwner(async db => {
       await lockSummaries(db);
       const done = await findSummarisedThrough(db);
       const {day: through} = found(await findLastClosedDay(db));

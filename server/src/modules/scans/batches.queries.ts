@@ -1,5 +1,5 @@
 import type {BatchFilters, ById, ScanResult} from '@brakeline/contract';
-import {eq, getTableColumns, lt, sql} from 'drizzle-orm';
+import {eq, getTableColumns, sql} from 'drizzle-orm';
 import {equals, matches} from '../../database/filters.ts';
 import {paged} from '../../database/paging.ts';
 import {prepared, type Slots} from '../../database/prepared.ts';
@@ -32,9 +32,6 @@ export const listBatches = paged({
 export const findBatch = prepared((db, {id}: Slots<ById>) =>
   selectBatches(db).where(eq(qrBatches.id, id)),
 );
-
-export const findUnfinishedBatches = ({db}: Transaction) =>
-  db.select({id: qrBatches.id}).from(qrBatches).where(lt(qrBatches.generated, qrBatches.quantity));
 
 const countOf = (result: ScanResult) =>
   sql`count(*) filter (where ${eq(scans.result, result)})`.mapWith(Number);

@@ -1,13 +1,13 @@
 import {randomBytes} from 'node:crypto';
 import {type ById, byId, PACK_CODE_RANDOM_BYTES, packCodeFrom} from '@brakeline/contract';
-import {Injectable, type OnApplicationBootstrap} from '@nestjs/common';
+import {Injectable} from '@nestjs/common';
 import {Database} from '../../database/database.ts';
 import {qrCodes} from '../../database/schema/index.ts';
 import type {Transaction} from '../../database/transaction.ts';
 import {insertMany} from '../../database/writes.ts';
 import {type AddJob, Jobs} from '../../platform/jobs.ts';
 import {found} from '../../platform/refusal.ts';
-import {findUnfinishedBatches, lockBatch, updateBatch} from './batches.queries.ts';
+import {lockBatch, updateBatch} from './batches.queries.ts';
 
 const CODES_PER_STEP = 2500;
 
@@ -31,7 +31,7 @@ async function takeStep(tx: Transaction, batchId: string): Promise<boolean> {
 
 /** Makes a batch's codes in steps. Each step commits, so any server can take up where one left off. */
 @Injectable()
-export class CodeMakingService implements OnApplicationBootstrap {
+export class CodeMakingService {
   /** Has the batch's codes made in the background. */
   readonly start: AddJob<ById>;
 
@@ -51,12 +51,5 @@ export class CodeMakingService implements OnApplicationBootstrap {
   async finish(batchId: string): Promise<void> {
     let finished = false;
     while (!finished) finished = await this.database.asSystem(tx => takeStep(tx, batchId));
-  }
-
-  /** The queue would leave the job of a killed server locked for four hours. */
-  onApplicationBootstrap(): Promise<void> {
-    return this.database.asSystem(async tx => {
-      for (const batch of await findUnfinishedBatches(tx)) await this.start(tx, batch);
-    });
   }
 }
