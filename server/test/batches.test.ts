@@ -36,6 +36,9 @@ describe('making codes', {timeout: 60_000}, () => {
     await company.sql('delete from qr_codes where batch_id = $1 and serial > 2500', [batch.id]);
     await company.sql('update qr_batches set generated = 2500 where id = $1', [batch.id]);
     const madeBefore = await downloadCodes(company.admin, batch, {last: 2500});
+    await company.sql(`
+      select add_job('make_codes', '{"id": "${batch.id}"}');
+      update graphile_worker._private_jobs set locked_by = 'a killed server', locked_at = now()`);
 
     const {server} = await createLocalServer({
       env: {DATABASE_URL: company.databaseUrl, MEDIA_DIR: company.mediaFolder},
