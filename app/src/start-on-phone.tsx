@@ -4,9 +4,10 @@ import {AppRegistry} from 'react-native';
 import {name} from '../app.json';
 import {App} from './app';
 import {createPhoneDevice, type PhoneSettings} from './device/phone/phone-device';
+import type {PushChannel} from './device/push-channel';
 
-export function startOnPhone(settings: PhoneSettings) {
-  const device = createPhoneDevice(settings);
+export function startOnPhone({push, ...settings}: PhoneSettings & {push?: PushChannel}) {
+  const device = {...createPhoneDevice(settings), push};
   const Root = () => <App device={device} />;
   AppRegistry.registerComponent(name, () => Root);
 }

@@ -48,4 +48,5 @@ await server.listen(settings.PORT, settings.HOST);
 console.log(`\nBrakeline       ${settings.PUBLIC_URL}/app/`);
 console.log(`Sign-in codes   ${settings.PUBLIC_URL}/dev/`);
 console.log(`Labels to scan  ${settings.PUBLIC_URL}/dev/labels`);
+console.log(`Push messages   ${settings.PUBLIC_URL}/dev/push`);
 console.table(testLogins);

@@ -237,6 +237,17 @@ CREATE TABLE "media" (
 );
 --> statement-breakpoint
 ALTER TABLE "media" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "announcements" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"roles" text[] NOT NULL,
+	"region_ids" uuid[] NOT NULL,
+	"push" boolean NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "announcements" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "campaigns" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"title" text NOT NULL,
@@ -244,22 +255,40 @@ CREATE TABLE "campaigns" (
 	"region_ids" uuid[] NOT NULL,
 	"start_at" timestamp with time zone NOT NULL,
 	"end_at" timestamp with time zone NOT NULL,
-	"status" "campaign_status" DEFAULT 'draft' NOT NULL
+	"status" "campaign_status" DEFAULT 'draft' NOT NULL,
+	"decision_reason" text,
+	"decided_at" timestamp with time zone,
+	"search_key" text GENERATED ALWAYS AS (lower(regexp_replace(coalesce(title, ''), '[[:space:]-]', '', 'g'))) STORED NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "campaigns" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "read_marks" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"until" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "read_marks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "notifications" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"record_id" uuid NOT NULL,
 	"subject_id" uuid NOT NULL,
 	"label" text,
 	"amount_paise" bigint,
-	"created_at" timestamp with time zone NOT NULL
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "notifications_user_id_created_at_id_pk" PRIMARY KEY("user_id","created_at","id")
 );
 --> statement-breakpoint
 ALTER TABLE "notifications" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "push_registrations" (
+	"token" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	CONSTRAINT "push_registrations_by_session" UNIQUE("session_id")
+);
+--> statement-breakpoint
+ALTER TABLE "push_registrations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "dispatches" (
 	"order_id" uuid PRIMARY KEY NOT NULL,
 	"carrier" text NOT NULL,
@@ -479,7 +508,10 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_receipt_url_media_url_fk" FOREIG
 ALTER TABLE "payments" ADD CONSTRAINT "payments_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_image_url_media_url_fk" FOREIGN KEY ("image_url") REFERENCES "public"."media"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_marks" ADD CONSTRAINT "read_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dispatches" ADD CONSTRAINT "dispatches_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_history" ADD CONSTRAINT "order_history_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_history" ADD CONSTRAINT "order_history_by_user_users_id_fk" FOREIGN KEY ("by_user") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -543,8 +575,10 @@ CREATE INDEX "payments_by_day" ON "payments" USING btree ("paid_on");--> stateme
 CREATE INDEX "payments_by_amount" ON "payments" USING btree ("retailer_id","amount_paise");--> statement-breakpoint
 CREATE INDEX "payments_by_receipt" ON "payments" USING btree ("receipt_url") WHERE "payments"."receipt_url" is not null;--> statement-breakpoint
 CREATE INDEX "media_by_owner" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "announcements_by_time" ON "announcements" USING btree ("sent_at","id");--> statement-breakpoint
+CREATE INDEX "campaigns_by_status" ON "campaigns" USING btree ("status","end_at");--> statement-breakpoint
 CREATE INDEX "campaigns_by_image" ON "campaigns" USING btree ("image_url") WHERE "campaigns"."image_url" is not null;--> statement-breakpoint
-CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "push_registrations_by_user" ON "push_registrations" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_by_number" ON "orders" USING btree ("number");--> statement-breakpoint
 CREATE INDEX "orders_by_retailer" ON "orders" USING btree ("retailer_id","number");--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("status","number");--> statement-breakpoint
@@ -674,17 +708,39 @@ CREATE POLICY "retailer_insert" ON "media" AS PERMISSIVE FOR INSERT TO "brakelin
 CREATE POLICY "mechanic_insert" ON "media" AS PERMISSIVE FOR INSERT TO "brakeline_mechanic" WITH CHECK ("media"."owner_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
 CREATE POLICY "system_update" ON "media" AS PERMISSIVE FOR UPDATE TO "brakeline_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_delete" ON "media" AS PERMISSIVE FOR DELETE TO "brakeline_admin" USING (true);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "announcements" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
+CREATE POLICY "salesman_select" ON "announcements" AS PERMISSIVE FOR SELECT TO "brakeline_salesman" USING (("announcements"."roles" = '{}' or (select role::text from users where id = (select current_setting('brakeline.user_id')::uuid)) = any("announcements"."roles")) and ("announcements"."region_ids" = '{}' or coalesce((select region_id from users where id = (select current_setting('brakeline.user_id')::uuid)) = any("announcements"."region_ids"), true)));--> statement-breakpoint
+CREATE POLICY "retailer_select" ON "announcements" AS PERMISSIVE FOR SELECT TO "brakeline_retailer" USING (("announcements"."roles" = '{}' or (select role::text from users where id = (select current_setting('brakeline.user_id')::uuid)) = any("announcements"."roles")) and ("announcements"."region_ids" = '{}' or coalesce((select region_id from users where id = (select current_setting('brakeline.user_id')::uuid)) = any("announcements"."region_ids"), true)));--> statement-breakpoint
+CREATE POLICY "mechanic_select" ON "announcements" AS PERMISSIVE FOR SELECT TO "brakeline_mechanic" USING (("announcements"."roles" = '{}' or (select role::text from users where id = (select current_setting('brakeline.user_id')::uuid)) = any("announcements"."roles")) and ("announcements"."region_ids" = '{}' or coalesce((select region_id from users where id = (select current_setting('brakeline.user_id')::uuid)) = any("announcements"."region_ids"), true)));--> statement-breakpoint
+CREATE POLICY "system_select" ON "announcements" AS PERMISSIVE FOR SELECT TO "brakeline_system" USING (true);--> statement-breakpoint
+CREATE POLICY "admin_insert" ON "announcements" AS PERMISSIVE FOR INSERT TO "brakeline_admin" WITH CHECK (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "campaigns" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
-CREATE POLICY "salesman_select" ON "campaigns" AS PERMISSIVE FOR SELECT TO "brakeline_salesman" USING ("campaigns"."status" = 'approved' and ("campaigns"."region_ids" = '{}' or (select region_id from users where id = (select current_setting('brakeline.user_id')::uuid)) = any("campaigns"."region_ids")));--> statement-breakpoint
-CREATE POLICY "retailer_select" ON "campaigns" AS PERMISSIVE FOR SELECT TO "brakeline_retailer" USING ("campaigns"."status" = 'approved' and ("campaigns"."region_ids" = '{}' or (select region_id from users where id = (select current_setting('brakeline.user_id')::uuid)) = any("campaigns"."region_ids")));--> statement-breakpoint
-CREATE POLICY "mechanic_select" ON "campaigns" AS PERMISSIVE FOR SELECT TO "brakeline_mechanic" USING ("campaigns"."status" = 'approved' and ("campaigns"."region_ids" = '{}' or (select region_id from users where id = (select current_setting('brakeline.user_id')::uuid)) = any("campaigns"."region_ids")));--> statement-breakpoint
+CREATE POLICY "salesman_select" ON "campaigns" AS PERMISSIVE FOR SELECT TO "brakeline_salesman" USING ("campaigns"."status" = 'approved' and ("campaigns"."region_ids" = '{}' or coalesce((select region_id from users where id = (select current_setting('brakeline.user_id')::uuid)) = any("campaigns"."region_ids"), true)));--> statement-breakpoint
+CREATE POLICY "retailer_select" ON "campaigns" AS PERMISSIVE FOR SELECT TO "brakeline_retailer" USING ("campaigns"."status" = 'approved' and ("campaigns"."region_ids" = '{}' or coalesce((select region_id from users where id = (select current_setting('brakeline.user_id')::uuid)) = any("campaigns"."region_ids"), true)));--> statement-breakpoint
+CREATE POLICY "mechanic_select" ON "campaigns" AS PERMISSIVE FOR SELECT TO "brakeline_mechanic" USING ("campaigns"."status" = 'approved' and ("campaigns"."region_ids" = '{}' or coalesce((select region_id from users where id = (select current_setting('brakeline.user_id')::uuid)) = any("campaigns"."region_ids"), true)));--> statement-breakpoint
 CREATE POLICY "admin_insert" ON "campaigns" AS PERMISSIVE FOR INSERT TO "brakeline_admin" WITH CHECK (true);--> statement-breakpoint
 CREATE POLICY "admin_update" ON "campaigns" AS PERMISSIVE FOR UPDATE TO "brakeline_admin" USING (true);--> statement-breakpoint
+CREATE POLICY "admin_select" ON "read_marks" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING ("read_marks"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
+CREATE POLICY "salesman_select" ON "read_marks" AS PERMISSIVE FOR SELECT TO "brakeline_salesman" USING ("read_marks"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
+CREATE POLICY "retailer_select" ON "read_marks" AS PERMISSIVE FOR SELECT TO "brakeline_retailer" USING ("read_marks"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
+CREATE POLICY "mechanic_select" ON "read_marks" AS PERMISSIVE FOR SELECT TO "brakeline_mechanic" USING ("read_marks"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
+CREATE POLICY "admin_insert" ON "read_marks" AS PERMISSIVE FOR INSERT TO "brakeline_admin" WITH CHECK ("read_marks"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
+CREATE POLICY "salesman_insert" ON "read_marks" AS PERMISSIVE FOR INSERT TO "brakeline_salesman" WITH CHECK ("read_marks"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
+CREATE POLICY "retailer_insert" ON "read_marks" AS PERMISSIVE FOR INSERT TO "brakeline_retailer" WITH CHECK ("read_marks"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
+CREATE POLICY "mechanic_insert" ON "read_marks" AS PERMISSIVE FOR INSERT TO "brakeline_mechanic" WITH CHECK ("read_marks"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
+CREATE POLICY "admin_update" ON "read_marks" AS PERMISSIVE FOR UPDATE TO "brakeline_admin" USING ("read_marks"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
+CREATE POLICY "salesman_update" ON "read_marks" AS PERMISSIVE FOR UPDATE TO "brakeline_salesman" USING ("read_marks"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
+CREATE POLICY "retailer_update" ON "read_marks" AS PERMISSIVE FOR UPDATE TO "brakeline_retailer" USING ("read_marks"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
+CREATE POLICY "mechanic_update" ON "read_marks" AS PERMISSIVE FOR UPDATE TO "brakeline_mechanic" USING ("read_marks"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
 CREATE POLICY "admin_select" ON "notifications" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING ("notifications"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
 CREATE POLICY "salesman_select" ON "notifications" AS PERMISSIVE FOR SELECT TO "brakeline_salesman" USING ("notifications"."user_id" = (select current_setting('brakeline.user_id')::uuid) and "notifications"."subject_id" = any(array(select id from users where assigned_salesman_id = (select current_setting('brakeline.user_id')::uuid))));--> statement-breakpoint
 CREATE POLICY "retailer_select" ON "notifications" AS PERMISSIVE FOR SELECT TO "brakeline_retailer" USING ("notifications"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
 CREATE POLICY "mechanic_select" ON "notifications" AS PERMISSIVE FOR SELECT TO "brakeline_mechanic" USING ("notifications"."user_id" = (select current_setting('brakeline.user_id')::uuid));--> statement-breakpoint
 CREATE POLICY "system_insert" ON "notifications" AS PERMISSIVE FOR INSERT TO "brakeline_system" WITH CHECK (true);--> statement-breakpoint
+CREATE POLICY "system_select" ON "push_registrations" AS PERMISSIVE FOR SELECT TO "brakeline_system" USING (true);--> statement-breakpoint
+CREATE POLICY "system_insert" ON "push_registrations" AS PERMISSIVE FOR INSERT TO "brakeline_system" WITH CHECK (true);--> statement-breakpoint
+CREATE POLICY "system_update" ON "push_registrations" AS PERMISSIVE FOR UPDATE TO "brakeline_system" USING (true);--> statement-breakpoint
+CREATE POLICY "system_delete" ON "push_registrations" AS PERMISSIVE FOR DELETE TO "brakeline_system" USING (true);--> statement-breakpoint
 CREATE POLICY "admin_select" ON "dispatches" AS PERMISSIVE FOR SELECT TO "brakeline_admin" USING (true);--> statement-breakpoint
 CREATE POLICY "salesman_select" ON "dispatches" AS PERMISSIVE FOR SELECT TO "brakeline_salesman" USING ((select true from orders parent where parent.id = "dispatches"."order_id"));--> statement-breakpoint
 CREATE POLICY "retailer_select" ON "dispatches" AS PERMISSIVE FOR SELECT TO "brakeline_retailer" USING ((select true from orders parent where parent.id = "dispatches"."order_id"));--> statement-breakpoint

@@ -1,4 +1,5 @@
 import type {ComponentType, ReactNode} from 'react';
+import type {PushChannel} from './push-channel';
 
 /** What the app needs from the phone or browser that it runs on. An entry point hands one in. */
 export interface Device {
@@ -16,6 +17,7 @@ export interface Device {
   contacts?: Contacts;
   documents?: Documents;
   crashReports?: CrashReports;
+  push?: PushChannel;
   openSettings?: () => Promise<void>;
   share?: (text: string) => Promise<void>;
   browserTab?: BrowserTab;

@@ -12,6 +12,7 @@ import {StatusBar} from 'react-native';
 import {useDevice} from '../context/device.context';
 import {useTheme} from '../theme';
 import {linkingFor, TABS} from './linking';
+import {PushListener} from './push-listener';
 import {useRoleScreens, type RoleScreens} from './role-screens';
 import {ScreenFrame} from './screen-frame';
 import {WithSideBar} from './side-bar';
@@ -103,6 +104,7 @@ export function RoleNavigator() {
           ))}
         </Stack.Group>
       </Stack.Navigator>
+      <PushListener />
     </NavigationContainer>
   );
 }

@@ -10,7 +10,8 @@ const DEFAULT_PAGE_SIZE = 50;
 const DATA_EXCEPTION = '22';
 
 // No stored text holds a NUL, so it can part a cursor's values.
-const writeCursor = (values: unknown[]) => Buffer.from(values.join('\0')).toString('base64url');
+export const writeCursor = (values: unknown[]) =>
+  Buffer.from(values.join('\0')).toString('base64url');
 const readCursor = (cursor: string) => Buffer.from(cursor, 'base64url').toString().split('\0');
 
 function likePatterns(q = ''): string[] | undefined {

@@ -1,3 +1,7 @@
+import type {PushMessage} from '@brakeline/contract';
+
+/** The server's half of a push service. The app's half is its `PushChannel`. */
 export interface PushSender {
-  send(token: string, message: {title: string; body: string}): Promise<void>;
+  /** Gives `gone` for a token that will never work again, and rejects if a later try might. */
+  send(token: string, message: PushMessage): Promise<'sent' | 'gone'>;
 }

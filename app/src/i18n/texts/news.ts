@@ -1,4 +1,130 @@
 import type {newsErrors} from '@brakeline/contract';
 import type {Area} from '../area';
 
-export const news = {texts: {}, errors: {}} satisfies Area<typeof newsErrors>;
+// The words of notifications are in the contract, since the server writes them into pushes too.
+export const news = {
+  texts: {
+    types: {
+      announcement: ['Announcements', 'घोषणाएँ'],
+      campaign: ['Offers', 'ऑफ़र'],
+      notification: ['Updates', 'अपडेट'],
+    },
+    records: {
+      announcement: ['Announcement', 'घोषणा'],
+      campaign: ['Offer', 'ऑफ़र'],
+      order: ['Order', 'ऑर्डर'],
+      payment: ['Payment', 'पेमेंट'],
+      claim: ['Claim', 'क्लेम'],
+      account: ['Account', 'अकाउंट'],
+      recall: ['Safety notice', 'सुरक्षा सूचना'],
+    },
+    new: ['New', 'नया'],
+    until: ['Until {{day}}', '{{day}} तक'],
+    headline: ['Title', 'शीर्षक'],
+    none: ['Nothing here yet', 'अभी यहाँ कुछ नहीं है'],
+    noneHint: {
+      all: [
+        'Announcements, offers and updates meant for you will appear here.',
+        'घोषणाएँ, ऑफ़र और आपके अपडेट यहाँ दिखेंगे।',
+      ],
+      announcement: ['Messages from the company will appear here.', 'कंपनी के संदेश यहाँ दिखेंगे।'],
+      campaign: ['Offers appear here while they run.', 'जो ऑफ़र चालू होंगे, वे यहाँ दिखेंगे।'],
+      notification: ['Updates meant for you will appear here.', 'आपके अपडेट यहाँ दिखेंगे।'],
+    },
+    broadcast: {
+      new: ['New announcement', 'नई घोषणा'],
+      body: ['Message', 'संदेश'],
+      to: ['Send to', 'किसे भेजें'],
+      roles: {
+        admin: ['Admins', 'एडमिन'],
+        salesman: ['Salesmen', 'सेल्समैन'],
+        retailer: ['Retailers', 'रिटेलर'],
+        mechanic: ['Mechanics', 'मैकेनिक'],
+      },
+      push: ['Also send a push', 'पुश भी भेजें'],
+      pushHint: ['Otherwise it is in-app only.', 'इसके बिना यह सिर्फ़ ऐप में दिखेगी।'],
+      noPush: [
+        'Push is not set up, so it will appear only in the app.',
+        'पुश चालू नहीं है, इसलिए यह सिर्फ़ ऐप में दिखेगी।',
+      ],
+      counting: ['Counting the audience…', 'लोगों की गिनती हो रही है…'],
+      reaches_one: [
+        'It reaches {{count, grouped}} person.',
+        'यह {{count, grouped}} व्यक्ति तक पहुँचेगी।',
+      ],
+      reaches_other: [
+        'It reaches {{count, grouped}} people.',
+        'यह {{count, grouped}} लोगों तक पहुँचेगी।',
+      ],
+      reachesNobody: [
+        'Nobody is in these roles and regions at present.',
+        'इन भूमिकाओं और क्षेत्रों में अभी कोई नहीं है।',
+      ],
+      byPush: ['A push goes to {{pushed, grouped}}.', 'पुश {{pushed, grouped}} को जाएगा।'],
+      submit: ['Send announcement', 'घोषणा भेजें'],
+      question: ['Send this announcement?', 'यह घोषणा भेज दें?'],
+      final: ['It cannot be changed or taken back.', 'इसे बदला या वापस नहीं लिया जा सकता।'],
+      send: ['Send', 'भेजें'],
+      sent: ['Announcement sent', 'घोषणा भेज दी गई'],
+      before: ['Sent before', 'पहले भेजी गईं'],
+      withPush: ['With push', 'पुश के साथ'],
+      inAppOnly: ['In the app only', 'सिर्फ़ ऐप में'],
+      none: ['Nothing sent yet', 'अभी कुछ नहीं भेजा'],
+      noneHint: ['Write your first announcement above.', 'ऊपर अपनी पहली घोषणा लिखें।'],
+    },
+    campaigns: {
+      title: ['Campaigns', 'कैंपेन'],
+      search: ['Campaign title', 'कैंपेन का शीर्षक'],
+      states: {
+        draft: ['Draft', 'ड्राफ़्ट'],
+        pending: ['Pending', 'पेंडिंग'],
+        approved: ['Approved', 'मंज़ूर'],
+        rejected: ['Rejected', 'नामंज़ूर'],
+        upcoming: ['Scheduled', 'आने वाला'],
+        current: ['Live', 'चालू'],
+        ended: ['Ended', 'खत्म'],
+      },
+      add: ['New campaign', 'नया कैंपेन'],
+      edit: ['Edit campaign', 'कैंपेन बदलें'],
+      banner: ['Banner', 'बैनर'],
+      bannerHint: [
+        'A wide picture fits best, such as 1600 × 900.',
+        'चौड़ी तस्वीर सबसे अच्छी दिखती है, जैसे 1600 × 900।',
+      ],
+      firstDay: ['First day', 'पहला दिन'],
+      lastDay: ['Last day', 'आखिरी दिन'],
+      save: ['Save draft', 'ड्राफ़्ट सेव करें'],
+      submit: ['Submit', 'मंज़ूरी को भेजें'],
+      submitted: ['Sent for approval', 'मंज़ूरी के लिए भेज दिया'],
+      withdraw: ['Withdraw', 'वापस लें'],
+      reuse: ['Use again', 'फिर से चलाएँ'],
+      withdrawQuestion: ['Withdraw this campaign?', 'यह कैंपेन वापस लें?'],
+      withdrawHint: [
+        'It becomes a draft, and nobody sees its banner until it is approved again.',
+        'यह ड्राफ़्ट बन जाएगा, और दोबारा मंज़ूर होने तक इसका बैनर किसी को नहीं दिखेगा।',
+      ],
+      withdrawn: ['It is a draft again', 'यह फिर से ड्राफ़्ट है'],
+      none: ['No campaigns here', 'यहाँ कोई कैंपेन नहीं है'],
+      noneHint: [
+        'Draft a banner with +. Once approved, it shows under News.',
+        '+ से बैनर बनाएँ। मंज़ूरी के बाद वह खबरों में दिखेगा।',
+      ],
+      noneWaiting: ['No campaigns are waiting', 'कोई कैंपेन बाकी नहीं है'],
+      noneWaitingHint: [
+        'A campaign comes here once it is submitted.',
+        'मंज़ूरी के लिए भेजे गए कैंपेन यहाँ आते हैं।',
+      ],
+      seeAll: ['See all campaigns', 'सभी कैंपेन देखें'],
+      reject: ['Reject campaign', 'कैंपेन नामंज़ूर करें'],
+      decided: {
+        approve: ['Campaign approved', 'कैंपेन मंज़ूर हुआ'],
+        reject: ['Campaign rejected', 'कैंपेन नामंज़ूर हुआ'],
+      },
+    },
+  },
+  errors: {
+    campaign_submitted: 'यह कैंपेन मंज़ूरी के लिए भेजा जा चुका है। बदलने के लिए इसे वापस लें।',
+    campaign_not_submitted: 'यह कैंपेन अभी ड्राफ़्ट है। पहले इसे मंज़ूरी के लिए भेजना होगा।',
+    campaign_ended: 'इस कैंपेन का आखिरी दिन निकल चुका है।',
+  },
+} satisfies Area<typeof newsErrors>;

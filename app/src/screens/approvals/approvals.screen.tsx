@@ -7,13 +7,15 @@ import {FilterChips} from '../../components';
 import {useApprovalCounts} from '../../hooks/use-approval-counts';
 import type {ScreenProps} from '../../utils/screen-props';
 import {AccountApprovals} from './components/account-approvals';
+import {CampaignApprovals} from './components/campaign-approvals';
 import {ClaimApprovals} from './components/claim-approvals';
 import {PaymentApprovals} from './components/payment-approvals';
 
-const lists: Partial<Record<ApprovalKind, ComponentType>> = {
+const lists: Record<ApprovalKind, ComponentType> = {
   accounts: AccountApprovals,
   claims: ClaimApprovals,
   payments: PaymentApprovals,
+  campaigns: CampaignApprovals,
 };
 
 export function ApprovalsScreen({route}: ScreenProps<'Approvals'>) {
@@ -49,7 +51,7 @@ export function ApprovalsScreen({route}: ScreenProps<'Approvals'>) {
           onChange={choose}
         />
       </View>
-      {List && <List />}
+      <List />
     </View>
   );
 }

@@ -44,6 +44,7 @@ export const sections = [
     tone: 'warning',
     links: [
       ['Spreadsheets', 'imports.title', 'file-table-outline'],
+      ['Campaigns', 'news.campaigns.title', 'image-multiple-outline'],
       ['AuditTrail', 'audit.title', 'history'],
       ['DeletionRequests', 'users.deletions.title', 'account-remove-outline'],
     ],

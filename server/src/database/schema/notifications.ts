@@ -1,14 +1,16 @@
 import {notificationKinds} from '@brakeline/contract';
 import {sql} from 'drizzle-orm';
-import {index, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {index, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
 import {allow, anyRow, everyUser, isMe, isMyRetailer} from '../access.ts';
 import {instant, paise} from '../columns.ts';
+import {sessions} from './auth.ts';
 import {userRef} from './users.ts';
 
 export const notifications = pgTable(
   'notifications',
   {
-    id: uuid().primaryKey().defaultRandom(),
+    /** Shared by everyone who was told of the same change. */
+    id: uuid().notNull(),
     userId: userRef().notNull(),
     kind: text({enum: notificationKinds}).notNull(),
     recordId: uuid().notNull(),
@@ -20,7 +22,7 @@ export const notifications = pgTable(
     createdAt: instant().notNull(),
   },
   table => [
-    index('notifications_by_user').on(table.userId, table.createdAt, table.id),
+    primaryKey({columns: [table.userId, table.createdAt, table.id]}),
     ...allow({
       select: {
         ...everyUser(isMe(table.userId)),
@@ -28,5 +30,24 @@ export const notifications = pgTable(
       },
       insert: {system: anyRow},
     }),
+  ],
+);
+
+const system = {system: anyRow};
+
+/** Where one sign-in's pushes go. It ends with that sign-in. */
+export const pushRegistrations = pgTable(
+  'push_registrations',
+  {
+    token: text().primaryKey(),
+    userId: userRef().notNull(),
+    sessionId: uuid()
+      .notNull()
+      .unique('push_registrations_by_session')
+      .references(() => sessions.id, {onDelete: 'cascade'}),
+  },
+  table => [
+    index('push_registrations_by_user').on(table.userId),
+    ...allow({select: system, insert: system, update: system, delete: system}),
   ],
 );

@@ -3,6 +3,7 @@ import {and, eq, not, type SQL, type SQLWrapper, sql} from 'drizzle-orm';
 import type {PgColumn} from 'drizzle-orm/pg-core';
 import {isAnyOf} from '../../database/filters.ts';
 import {
+  announcements,
   bills,
   campaigns,
   incentives,
@@ -44,6 +45,11 @@ const namedRecords: NamedRecords[] = [
   {type: 'region', name: regions.name, matching: byWords(regions.searchKey)},
   {type: 'incentive', name: incentives.title, matching: byWords(incentives.searchKey)},
   {type: 'campaign', name: campaigns.title, matching: byWords(sql`lower(${campaigns.title})`)},
+  {
+    type: 'announcement',
+    name: announcements.title,
+    matching: byWords(sql`lower(${announcements.title})`),
+  },
 ];
 
 const id = sql<string>`id`;

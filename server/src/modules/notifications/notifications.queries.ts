@@ -1,13 +1,41 @@
-import {and, eq, sql} from 'drizzle-orm';
-import {prepared} from '../../database/prepared.ts';
-import {notifications, users} from '../../database/schema/index.ts';
-import {insertInto} from '../../database/writes.ts';
+import {and, ne, or, sql} from 'drizzle-orm';
+import {prepared, type Slots} from '../../database/prepared.ts';
+import {notifications, pushRegistrations, users} from '../../database/schema/index.ts';
 
-export const insertNotification = insertInto(notifications);
+type Telling = Omit<typeof notifications.$inferSelect, 'userId'> & {
+  to: readonly (string | null)[];
+  toAdmins?: true;
+  except: string;
+};
 
-export const findActiveAdmins = prepared(db =>
-  db
-    .select({id: users.id})
-    .from(users)
-    .where(and(eq(users.role, sql`'admin'`), eq(users.status, 'active'))),
-);
+/** Stores a notification for each recipient, and gives their sign-ins that can take a push. */
+export const insertNotifications = prepared((db, given: Slots<Telling>) => {
+  // The sub-select hides the list's length, which would have each call planned afresh.
+  const isNamed = sql`${users.id} = any(array(select unnest(${given.to}::uuid[])))`;
+  const isAdmin = sql`${users.role} = 'admin' and ${users.status} = 'active'`;
+  const recipients = db.$with('recipients').as(
+    db
+      .select({id: users.id})
+      .from(users)
+      .where(and(or(isNamed, given.toAdmins && isAdmin), ne(users.id, given.except))),
+  );
+  const rows = db
+    .select({
+      id: given.id.as('id'),
+      userId: recipients.id,
+      kind: given.kind.as('kind'),
+      recordId: given.recordId.as('record_id'),
+      subjectId: given.subjectId.as('subject_id'),
+      label: given.label.as('label'),
+      amount: given.amount.as('amount'),
+      createdAt: given.createdAt.as('created_at'),
+    })
+    .from(recipients);
+  // Not a join: the planner expects thousands of admins, and would read every registration.
+  const sessionId = sql<string>`unnest(array(
+    select session_id from ${pushRegistrations} where user_id = recipients.id))`;
+  return db
+    .with(recipients, db.$with('stored').as(db.insert(notifications).select(rows)))
+    .select({sessionId})
+    .from(recipients);
+});

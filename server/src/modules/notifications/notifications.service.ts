@@ -3,36 +3,36 @@ import {Injectable} from '@nestjs/common';
 import {newId} from '../../database/ids.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
-import {findActiveAdmins, insertNotification} from './notifications.queries.ts';
+import {insertNotifications} from './notifications.queries.ts';
+import {PushService} from './push.service.ts';
 
 export interface Notice {
   kind: NotificationKind;
   recordId: string;
-  /** The retailer or mechanic whose record it is. */
+  /** The user whose record it is. */
   subjectId: string;
   /** What the record is known by, such as an order or part number. Never a person's name. */
-  label?: string;
-  amount?: Paise;
+  label?: string | null;
+  amount?: Paise | null;
   to: readonly (string | null)[];
-  toAdmins?: boolean;
+  toAdmins?: true;
 }
 
 @Injectable()
 export class NotificationsService {
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly push: PushService,
+  ) {}
 
   /** Stored with the actor's change, so that one which rolls back notifies nobody. */
-  notify({id: actorId, tx}: Actor, {to, toAdmins, ...notice}: Notice): Promise<void> {
-    return tx.asSystem(async () => {
-      const admins = toAdmins ? await findActiveAdmins(tx, {}) : [];
-      const recipients = new Set([...to, ...admins.map(({id}) => id)].filter(id => id !== null));
-      recipients.delete(actorId);
-      const createdAt = this.clock.now();
-      await Promise.all(
-        [...recipients].map(userId =>
-          insertNotification(tx, {...notice, id: newId(), userId, createdAt}),
-        ),
-      );
+  async notify({id: except, tx}: Actor, notice: Notice): Promise<void> {
+    const {kind, recordId, subjectId, label = null, amount = null, to, toAdmins} = notice;
+    const about = {kind, recordId, subjectId, label, amount};
+    const telling = {...about, id: newId(), createdAt: this.clock.now(), to, toAdmins, except};
+    await tx.asSystem(async () => {
+      const signIns = await insertNotifications(tx, telling);
+      await this.push.queue(tx, about, signIns);
     });
   }
 }

@@ -1,6 +1,7 @@
 import {pushTopics, type PushTopic, type Role} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
 import {Card, Notice, SwitchRow, toast} from '../../../components';
+import {usePushAvailable} from '../../../hooks/use-push';
 import {useUser} from '../../../hooks/use-session';
 import {useWrite} from '../../../hooks/use-write';
 import {profileApi} from '../../../services/profile.api';
@@ -15,6 +16,7 @@ const topicsOf: Record<Role, PushTopic[]> = {
 export function PushPreferences() {
   const {t} = useTranslation();
   const {role, mutedTopics} = useUser();
+  const available = usePushAvailable();
   const [update, {busy}] = useWrite(profileApi.update);
 
   function choose(topic: PushTopic, wanted: boolean) {
@@ -26,7 +28,7 @@ export function PushPreferences() {
 
   return (
     <Card>
-      <Notice icon="bell-off-outline" message={t('profile.noPush')} />
+      {!available && <Notice icon="bell-off-outline" message={t('profile.noPush')} />}
       {topicsOf[role].map(topic => (
         <SwitchRow
           key={topic}

@@ -1,0 +1,67 @@
+import {campaignStatuses, type Campaign} from '@brakeline/contract';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AddButton, FilterChips, PagedList, SearchBar} from '../../components';
+import {CampaignCard} from '../../components/campaign-card';
+import {usePaged} from '../../hooks/use-paged';
+import {useRegionNames} from '../../hooks/use-region-names';
+import {campaignsApi} from '../../services/news.api';
+import {useWide} from '../../theme';
+import {useDebounced} from '../../utils/use-debounced';
+import {CampaignActions} from './components/campaign-actions';
+import {CampaignSheet} from './components/campaign-sheet';
+
+export function CampaignsScreen() {
+  const {t} = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [status, setStatus] = useState<Campaign['status']>();
+  const [editing, setEditing] = useState<{campaign?: Campaign}>();
+  const q = useDebounced(typed.trim());
+  const campaigns = usePaged(campaignsApi.list, {q, status});
+  const {namesOf} = useRegionNames();
+
+  return (
+    <>
+      <PagedList
+        list={campaigns}
+        keyOf={campaign => campaign.id}
+        columns={useWide() ? 2 : 1}
+        filterKey={`${status} ${q}`}
+        searching={!!q}
+        toolbar={
+          <>
+            <SearchBar value={typed} onChange={setTyped} placeholder={t('news.campaigns.search')} />
+            <FilterChips
+              label={t('news.campaigns.title')}
+              options={[
+                {value: undefined, label: t('common.all')},
+                ...campaignStatuses.map(value => ({
+                  value,
+                  label: t(`news.campaigns.states.${value}`),
+                })),
+              ]}
+              value={status}
+              onChange={setStatus}
+            />
+          </>
+        }
+        renderItem={campaign => (
+          <CampaignCard campaign={campaign} regionNames={namesOf(campaign.regionIds)}>
+            <CampaignActions
+              key={campaign.id}
+              campaign={campaign}
+              onEdit={() => setEditing({campaign})}
+            />
+          </CampaignCard>
+        )}
+        empty={{
+          icon: 'image-multiple-outline',
+          title: t('news.campaigns.none'),
+          message: t('news.campaigns.noneHint'),
+        }}
+        floating={<AddButton label={t('news.campaigns.add')} onPress={() => setEditing({})} />}
+      />
+      {editing && <CampaignSheet {...editing} onClose={() => setEditing(undefined)} />}
+    </>
+  );
+}
