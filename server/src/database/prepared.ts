@@ -32,8 +32,10 @@ export function prepared<Values extends object, Result>(
   const statementsOf = new WeakMap<Db, Map<string, Statement<Result>>>();
 
   return ({db, role}: Transaction, values: Values): Promise<Result> => {
-    const given = Object.entries(values).filter(([, value]) => value !== undefined);
-    const names = given.map(([name]) => name).sort();
+    const given = values as Record<string, unknown>;
+    const names = Object.keys(given)
+      .filter(name => given[name] !== undefined)
+      .sort();
     const variant = `${role} ${names.join()}`;
     const statements = statementsOf.get(db) ?? new Map<string, Statement<Result>>();
     let statement = statements.get(variant);
@@ -42,6 +44,6 @@ export function prepared<Values extends object, Result>(
       statement = build(db, slots as Slots<Values>).prepare(`statement_${++statementCount}`);
       statementsOf.set(db, statements.set(variant, statement));
     }
-    return statement.execute(Object.fromEntries(given)).catch(yieldToCause);
+    return statement.execute(given).catch(yieldToCause);
   };
 }

@@ -53,6 +53,8 @@ export class Transaction {
   // Statements run in order, so there is no need to wait. If this one fails, so does the commit.
   private switchTo(role: DatabaseRole): void {
     this.currentRole = role;
-    this.connection.query(`set local role ${roleName(role)}`).catch(() => {});
+    this.connection
+      .query({name: `become_${role}`, text: `set local role ${roleName(role)}`})
+      .catch(() => {});
   }
 }

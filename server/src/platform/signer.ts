@@ -16,7 +16,12 @@ export class Signer {
   constructor(private readonly secret: string) {
     const key = this.keyedHash('tokens');
     this.sign = createSigner({key, algorithm: 'HS256'});
-    this.verify = createVerifier({key, algorithms: ['HS256'], requiredClaims: ['exp']});
+    this.verify = createVerifier({
+      key,
+      algorithms: ['HS256'],
+      requiredClaims: ['exp'],
+      cache: true,
+    });
   }
 
   keyedHash(...parts: unknown[]): string {

@@ -1,7 +1,8 @@
 import {file, type Route} from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
 import type {FastifyRequest} from 'fastify';
-import {Database} from '../../database/database.ts';
+import {Database, type SignedInUser} from '../../database/database.ts';
+import type {Transaction} from '../../database/transaction.ts';
 import type {Actor} from '../actor.ts';
 import {Refusal} from '../refusal.ts';
 import {Signer} from '../signer.ts';
@@ -30,12 +31,14 @@ export class Guard {
     sessionId: string,
     access: SignedInAccess,
     work: (actor: Actor) => Promise<Result>,
+    options?: {readOnly: boolean},
   ): Promise<Result> {
-    return this.database.asSignedIn(sessionId, (tx, user) => {
+    const ifAllowed = (tx: Transaction, user: SignedInUser | undefined) => {
       if (!user) throw new Refusal('signed_out');
       if (user.status !== 'active' && !access.anyStatus) throw new Refusal('account_inactive');
       if (!access.roles.includes(user.role)) throw new Refusal('forbidden');
       return work({...user, sessionId, tx});
-    });
+    };
+    return this.database.asSignedIn(sessionId, ifAllowed, options);
   }
 }

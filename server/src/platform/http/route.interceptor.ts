@@ -40,8 +40,11 @@ export class RouteInterceptor implements NestInterceptor {
     if (access === 'public') return handle();
 
     const sessionId = this.guard.sessionOf(request, route);
+    if (!route.upload && route.answer !== file) {
+      const readOnly = route.method === 'GET';
+      return this.guard.admit(sessionId, access, actor => handle({actor}), {readOnly});
+    }
     const transact: Caller['transact'] = work => this.guard.admit(sessionId, access, work);
-    if (!route.upload && route.answer !== file) return transact(actor => handle({actor}));
     const user = await transact(async ({tx, ...signedIn}) => signedIn);
     return handle({caller: {...user, transact}});
   }
