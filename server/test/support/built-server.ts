@@ -69,7 +69,7 @@ export async function startProcess(settings, {port, stdout = 'ignore'} = {}) {
  * The built server on a new database, set up by `migrate` and `admin:create` with nothing from
  * dev/ in its process, and a `company` of fixtures that signs in through an SMS gateway.
  */
-export async function startBuiltServer({env, stdout} = {}) {
+export async function startBuiltServer({env, stdout, templateUrl} = {}) {
   const gateway = await startSmsGateway();
   const settings = {
     DATABASE_URL: scratchDatabaseUrl(),
@@ -78,7 +78,7 @@ export async function startBuiltServer({env, stdout} = {}) {
     SMS_GATEWAY_URL: gateway.url,
     ...env,
   };
-  await createDatabase(settings.DATABASE_URL);
+  await createDatabase(settings.DATABASE_URL, templateUrl);
   await npmRun(['migrate'], settings);
   await npmRun(
     [
