@@ -202,7 +202,10 @@ test('a salesman books a market without signal, and confirms the order whose pri
   await company.admin.put('/prices', {...part, regionId, unitPrice: '600'});
 
   const page = await openAs(salesman);
-  await page.waitForLoadState('networkidle');
+  const storedKeys = () => page.evaluate(() => Object.keys(sessionStorage));
+  for (const region of [regionId, company.region.id]) {
+    await expect.poll(storedKeys).toContainEqual(expect.stringMatching(`catalogue.*${region}$`));
+  }
   await restartOffline(page);
   await openTab(page, 'Book order');
   await row(page, 'Sai Auto Spares').click();
