@@ -138,6 +138,10 @@ export const importErrors = defineErrors({
     422,
     'A spreadsheet turned this number into an exponent. Format the column as text and type it again.',
   ],
+  zeros_lost: [
+    422,
+    'This looks like part {{meant}} without its zeros. Format the column as text and type it again, or add the new part under Products.',
+  ],
   day_unreadable: [422, 'Write the date with the day first, as in 25/11/2026 or 25-Nov-26.'],
   contradicts_row: [422, 'This contradicts row {{row}}.'],
   region_unknown: [422, 'No region has this name. Correct it, or add the region under Manage.'],

@@ -133,6 +133,7 @@ test('a workbook is read as it is shown, from the sheet that has the table', asy
   const Prices = [CATALOGUE, pad(padded, 'Central', 1.1 * 100, 120)];
   await run(workbook({Notes: [['Prices are before tax']], Prices}));
   expect(await onSale('98700')).toEqual([['0098700', '110.00', '120.00']]);
+  expect(await faultsOf(run(xlsx([CATALOGUE, pad(98700)])))).toEqual([[2, 'zeros_lost']]);
   expect(await faultsOf(run(workbook({Prices, Old: Prices})))).toEqual([[1, 'several_tables']]);
 });
 
@@ -194,6 +195,12 @@ test.each([
   [
     'prices without regions',
     'Part number,Name,Category,Rate\nA,B,C,1\nD,E,F,2',
+    1,
+    'column_missing',
+  ],
+  [
+    'an unknown heading for prices',
+    'Part number,Name,Category,Region,Ours\nA,B,C,South,1',
     1,
     'column_missing',
   ],

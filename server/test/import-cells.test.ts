@@ -20,7 +20,14 @@ test('an amount is read exactly, however it is spelt', () => {
     fc.property(paise, spelling, (sum, spell) => {
       expect(amountCell.read(spell(sum))).toEqual({value: sum});
       expect(balanceCell.read(`${spell(sum)} Dr`)).toEqual({value: sum});
-      for (const advance of [`${spell(sum)} Cr`, `-${spell(sum)}`, `(${spell(sum)})`])
+      expect(balanceCell.read(spell(sum))).toEqual({value: sum});
+      expect(balanceCell.read(spell(sum), 'Cr')).toEqual({value: -sum});
+      for (const advance of [
+        `${spell(sum)} Cr`,
+        `-${spell(sum)}`,
+        `${toDecimal(sum)}-`,
+        `(${spell(sum)})`,
+      ])
         expect(balanceCell.read(advance)).toEqual({value: -sum});
     }),
   );

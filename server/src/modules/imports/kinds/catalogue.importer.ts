@@ -63,6 +63,14 @@ function categorySpeller(products: ProductText[]) {
   };
 }
 
+/** Part numbers that start with a zero, by what a spreadsheet leaves of them. */
+const withoutZeros = (products: ProductText[]) =>
+  new Map(
+    products
+      .filter(({partNumber}) => /^0\d+$/.test(partNumber))
+      .map(({partNumber}) => [partNumber.replace(/^0+/, ''), partNumber]),
+  );
+
 @Injectable()
 export class CatalogueImporter implements Importer<Columns> {
   readonly columns = catalogueColumns;
@@ -91,6 +99,7 @@ export class CatalogueImporter implements Importer<Columns> {
     const products = await findProducts(tx);
     const spell = categorySpeller(products);
     const byNumber = new Map(products.map(product => [keyOf(product.partNumber), product]));
+    const byBareNumber = withoutZeros(products);
     const storedPart = (partNumber = '') => byNumber.get(partNumber.toLowerCase());
     const knownIds = table.rows.map(({values}) => storedPart(values.partNumber)?.id);
     const storedPrices = new Map<string, NewPrice>();
@@ -107,6 +116,8 @@ export class CatalogueImporter implements Importer<Columns> {
       if (!partNumber) return;
 
       const stored = storedPart(partNumber);
+      const meant = !stored && byBareNumber.get(partNumber);
+      if (meant) table.fault(row, 'partNumber', 'zeros_lost', {meant});
       const part: ListedPart = parts.get(partNumber.toLowerCase()) ?? {
         id: stored?.id ?? newId(),
         partNumber: stored?.partNumber ?? partNumber,
@@ -130,6 +141,8 @@ export class CatalogueImporter implements Importer<Columns> {
         price.said.add(row, {unitPrice, mrp});
       } else if (unitPrice || mrp) {
         table.lacks(row, 'region');
+      } else if (region && !table.has('unitPrice') && !table.has('mrp')) {
+        table.lacks(row, 'unitPrice');
       }
 
       tally.count(row, {

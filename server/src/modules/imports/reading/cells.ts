@@ -10,7 +10,7 @@ export type Reading<Value> = {value: Value} | Pick<Fault, 'code' | 'params'>;
 /** How a column's cells are read, and how its template formats them. No cell given is blank. */
 export interface CellType<Value> {
   format: CellFormat;
-  read(text: string): Reading<Value>;
+  read(text: string, nextCell?: string): Reading<Value>;
 }
 
 function checked<Value>(rule: z.ZodType<Value>, text: string): Reading<Value> {
@@ -27,11 +27,13 @@ export const textCell = <Value>(rule: z.ZodType<Value>): CellType<Value> => ({
   read: text => checked(rule, text),
 });
 
+/** How a spreadsheet saves a number that was too long for its cell, having rounded it. */
+const EXPONENT = /^\d([.,]\d+)?E\+\d+$/i;
+
 /** A number that names something, whose every digit counts. */
 export const codeCell = <Value>(rule: z.ZodType<Value>): CellType<Value> => ({
   format: 'text',
-  read: text =>
-    /^\d([.,]\d+)?E\+\d+$/i.test(text) ? {code: 'became_exponent'} : checked(rule, text),
+  read: text => (EXPONENT.test(text) ? {code: 'became_exponent'} : checked(rule, text)),
 });
 
 const phoneCode = codeCell(phone);
@@ -48,17 +50,22 @@ export const orNone = <Value>({format, read}: CellType<Value>): CellType<Value |
 
 export const amountCell: CellType<Paise> = {
   format: 'money',
-  read: text => checked(amount, inLatinDigits(text).replace(/(?<=\d) ?(₹|rs\.?|inr)$/i, '')),
+  read: text =>
+    EXPONENT.test(text)
+      ? {code: 'became_exponent'}
+      : checked(amount, inLatinDigits(text).replace(/(?<=\d) ?(₹|rs\.?|inr)$/i, '')),
 };
 
-/** What is owed. An advance is below zero: `15,000 Cr`, `-15,000` or `(15,000)`. */
+const CREDIT = /^(.+)(?:cr\.?|(?<=\d)-)$|^(?:₹ ?)?(?:[-−]|\(-\))(.+)$|^\((.+)\)$/i;
+
+/** What is owed. An advance is below zero: `-500`, `(500)`, `500 Cr`, or Cr in the next cell. */
 export const balanceCell: CellType<Paise> = {
   format: 'money',
-  read(text) {
-    const credit = /^(.+)cr\.?$|^(?:₹ ?)?[-−](.+)$|^\((.+)\)$/i.exec(text);
-    if (!credit) return amountCell.read(text.replace(/ ?dr\.?$/i, ''));
-    const reading = amountCell.read(credit.slice(1).join('').trim());
-    return 'value' in reading ? {value: -reading.value} : reading;
+  read(text, nextCell = '') {
+    const credit = CREDIT.exec(text)?.slice(1).join('').trim();
+    const reading = amountCell.read(credit ?? text.replace(/ ?dr\.?$/i, ''));
+    const isAdvance = credit || /^cr\.?$/i.test(nextCell);
+    return isAdvance && 'value' in reading ? {value: -reading.value} : reading;
   },
 };
 

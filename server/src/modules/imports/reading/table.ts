@@ -21,10 +21,10 @@ export interface Row<Values = object> extends Line {
   values: Values;
 }
 
-function readCell({cell, required}: Column, text: string): Reading<unknown> {
+function readCell({cell, required}: Column, text: string, nextCell: string): Reading<unknown> {
   if (!text) return required ? {code: 'required'} : {value: undefined};
   if (FORMULA_ERROR.test(text)) return {code: 'formula_failed'};
-  return LOST_LETTERS.test(text) ? {code: 'letters_lost'} : cell.read(text);
+  return LOST_LETTERS.test(text) ? {code: 'letters_lost'} : cell.read(text, nextCell);
 }
 
 /** The rows of a file, and the faults found in them so far. */
@@ -51,7 +51,8 @@ export class Table<Values = object> {
   add(line: Line): void {
     const values: Record<string, unknown> = {};
     for (const column of this.columns) {
-      const reading = readCell(column, this.textOf(line, column.name));
+      const nextCell = this.textOf(line, column.name, 1);
+      const reading = readCell(column, this.textOf(line, column.name), nextCell);
       if ('code' in reading) this.fault(line, column.name, reading.code, reading.params);
       else if (reading.value !== undefined) values[column.name] = reading.value;
     }
@@ -67,7 +68,7 @@ export class Table<Values = object> {
 
   /** Notes that a row needs a value that it lacks, unless that cell already has a fault. */
   lacks(line: Line, column: ImportColumn): void {
-    if (this.header.places.has(column)) {
+    if (this.has(column)) {
       if (!this.textOf(line, column)) this.fault(line, column, 'required');
     } else if (!this.missed.has(column)) {
       this.missed.add(column);
@@ -76,9 +77,13 @@ export class Table<Values = object> {
     }
   }
 
-  textOf({cells}: Line, column: ImportColumn): string {
+  has(column: ImportColumn): boolean {
+    return this.header.places.has(column);
+  }
+
+  private textOf({cells}: Line, column: ImportColumn, offset = 0): string {
     const place = this.header.places.get(column);
-    return place === undefined ? '' : (cells[place] ?? '');
+    return place === undefined ? '' : (cells[place + offset] ?? '');
   }
 
   describeColumns(): Pick<ImportReport, 'matched' | 'ignored' | 'absent'> {

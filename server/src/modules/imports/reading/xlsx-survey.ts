@@ -1,3 +1,4 @@
+import {basename} from 'node:path/posix';
 import {setImmediate} from 'node:timers/promises';
 import {Unzip, UnzipInflate} from 'fflate';
 import {
@@ -23,6 +24,9 @@ export interface MarkedCell {
   column: number;
   format?: string;
 }
+
+const tagsIn = (xml: string, name: string) =>
+  xml.match(new RegExp(`<(\\w+:)?${name}\\b[^<>]*>`, 'g')) ?? [];
 
 const attribute = (tag: string, name: string) => tag.split(` ${name}="`, 2)[1]?.split('"', 1)[0];
 
@@ -57,31 +61,39 @@ async function unpack(content: Buffer, paths: RegExp, onXml: (xml: string, path:
 }
 
 /** The telling format of each cell style that has one. */
-async function readTellingFormats(content: Buffer): Promise<Map<string | undefined, string>> {
-  let styles = '';
-  await unpack(content, /^xl\/styles\.xml$/, xml => (styles += xml));
+function tellingFormats(styles: string): Map<string | undefined, string> {
   const codes = new Map(
-    (styles.match(/<numFmt [^<>]*>/g) ?? []).map(tag => [
+    tagsIn(styles, 'numFmt').map(tag => [
       attribute(tag, 'numFmtId'),
       attribute(tag, 'formatCode')?.replaceAll('&quot;', ' ').replaceAll('\\', ''),
     ]),
   );
-  const cellStyles = styles.slice(styles.indexOf('<cellXfs'), styles.indexOf('</cellXfs>'));
+  const cellStyles = styles.split('cellXfs')[1] ?? '';
   return new Map(
-    (cellStyles.match(/<xf\b[^<>]*>/g) ?? [])
+    tagsIn(cellStyles, 'xf')
       .map((tag, style) => [String(style), codes.get(attribute(tag, 'numFmtId')) ?? ''] as const)
       .filter(([, code]) => TELLING_FORMAT.test(code)),
   );
 }
 
+/** The file of each sheet, in the order of their tabs. */
+function sheetFiles(workbook: string) {
+  const files = new Map(
+    tagsIn(workbook, 'Relationship').map(tag => [attribute(tag, 'Id'), attribute(tag, 'Target')]),
+  );
+  return tagsIn(workbook, 'sheet').map(tag => basename(files.get(attribute(tag, 'r:id')) ?? ''));
+}
+
 /**
  * Goes through a workbook in constant memory before read-excel-file opens it, since that unpacks
  * everything and fills each sheet out to its farthest cell. It refuses a workbook that would take
- * too much, and gives, by sheet number, the cells that the library would read amiss.
+ * too much, and gives, for each sheet, the cells that the library would read amiss.
  */
-export async function surveyWorkbook(content: Buffer): Promise<Map<number, MarkedCell[]>> {
-  const formats = await readTellingFormats(content);
-  const markedCells = new Map<number, MarkedCell[]>();
+export async function surveyWorkbook(content: Buffer): Promise<MarkedCell[][]> {
+  let outline = '';
+  await unpack(content, /^xl\/(styles|workbook|_rels\/workbook)\.xml/, xml => (outline += xml));
+  const formats = tellingFormats(outline);
+  const markedCells = new Map<string, MarkedCell[]>();
   const blank = {path: '', lastRow: 0, height: 0, width: 0, lines: 0};
   let sheet = {...blank};
   let marked: MarkedCell[] = [];
@@ -93,7 +105,7 @@ export async function surveyWorkbook(content: Buffer): Promise<Map<number, Marke
       earlierCells = cellsSoFar();
       sheet = {...blank, path};
       marked = [];
-      markedCells.set(Number(/worksheets\/sheet(\d+)\.xml$/.exec(path)?.[1]), marked);
+      markedCells.set(basename(path), marked);
     }
     for (const [tag, letters, digits] of xml.matchAll(ROW_OR_CELL)) {
       const row = Number(digits);
@@ -109,5 +121,5 @@ export async function surveyWorkbook(content: Buffer): Promise<Map<number, Marke
     }
     if (!(cellsSoFar() <= MOST_CELLS)) throw sheetTooBig();
   });
-  return markedCells;
+  return sheetFiles(outline).map(file => markedCells.get(file) ?? []);
 }

@@ -32,7 +32,7 @@ async function readSheets(content: Buffer): Promise<Sheet[]> {
   const sheets: Sheet[] = [];
   for (const {sheet: name, data} of await readExcelFile(content)) {
     const rows: unknown[][] = data;
-    await inTurns(markedCells.get(sheets.length + 1) ?? [], cell => {
+    await inTurns(markedCells[sheets.length] ?? [], cell => {
       const values = rows[cell.row - 1];
       if (values && cell.column <= values.length)
         values[cell.column - 1] = asShown(values[cell.column - 1], cell);
