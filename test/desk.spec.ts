@@ -173,7 +173,7 @@ test('a sign-in ends with its tab, and what two tabs queued outlives them both',
   // A tab opened from another starts with a copy of its sign-in.
   const [twin] = await Promise.all([
     page.waitForEvent('popup'),
-    page.evaluate(() => void window.open(location.href)),
+    page.evaluate(() => !!window.open(location.href)),
   ]);
   await expect(screenTitle(twin)).toHaveText('Ledger');
 

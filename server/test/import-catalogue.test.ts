@@ -137,6 +137,20 @@ test('a workbook is read as it is shown, from the sheet that has the table', asy
   expect(await faultsOf(run(workbook({Prices, Old: Prices})))).toEqual([[1, 'several_tables']]);
 });
 
+test('cells may lack addresses, hold runs of styled text, or be formulas', async () => {
+  const text = (...runs) =>
+    `<c t="inlineStr"><is><r><t>${runs.join('</t></r><r><t>')}</t></r></is></c>`;
+  const sheetWith = price => `<row>${CATALOGUE.map(heading => text(heading)).join('')}</row><row/>
+    <row>${text('RUN-1')}${text('Pad ', '&amp; &#128663;')}${text('Pads')}<c/>${text('Central')}
+    ${price}<c><v>90</v></c>${text('A note beside the table')}</row>`;
+  const unworked = workbook({One: sheetWith('<c><f>G3/2</f><v/></c>')});
+  expect(await faultsOf(run(unworked))).toEqual([[3, 'formula_failed']]);
+  await run(workbook({One: sheetWith('<c><f>G3/2</f><v>45</v></c>')}));
+  expect(await shop.all('/catalogue', {q: 'RUN-1'})).toMatchObject([
+    {name: 'Pad & 🚗', unitPrice: '45.00'},
+  ]);
+});
+
 test('a dry run previews changes; blank cells and absent columns leave values alone', async () => {
   await run(csv([CATALOGUE, pad('UP-1', 'Central', 100, 150), pad('UP-2'), pad('UP-3')]));
   const prices = csv([

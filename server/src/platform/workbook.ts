@@ -14,7 +14,7 @@ import {
 /** Excel's limit. A longer table goes on in another sheet. */
 export const ROWS_PER_SHEET = 1_048_576;
 export const EXCEL_DAY_ZERO = Date.UTC(1899, 11, 30);
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 type Value = string | number | null | undefined;
 
@@ -31,8 +31,10 @@ const escapeText = (text: string) =>
     );
 
 // A cell is a formula only if it has an <f> element, so text that starts with `=` stays text.
-const textContent = (text: string) =>
-  ` t="inlineStr"><is><t xml:space="preserve">${escapeText(text)}</t></is>`;
+function textContent(text: string): string {
+  const spacing = /^\s|\s$|\n/.test(text) ? ' xml:space="preserve"' : '';
+  return ` t="inlineStr"><is><t${spacing}>${escapeText(text)}</t></is>`;
+}
 
 function contentOf(format: CellFormat, value: string | number): string {
   if (format === 'day') return `><v>${(Date.parse(String(value)) - EXCEL_DAY_ZERO) / DAY_MS}</v>`;

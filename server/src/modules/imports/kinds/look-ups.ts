@@ -1,6 +1,7 @@
 import {phone, taxId} from '@brakeline/contract';
 import type {Transaction} from '../../../database/transaction.ts';
 import {findRegions, findRetailers} from '../imports.queries.ts';
+import {remembering} from '../reading/remembering.ts';
 import {keyOf, type Line} from '../reading/sheet.ts';
 import type {Row, Table} from '../reading/table.ts';
 
@@ -30,16 +31,12 @@ export async function retailerFinder(tx: Transaction, table: Table, column: 'ret
       if (key) named.set(key, [retailer, ...(named.get(key) ?? []).slice(0, 1)]);
   }
 
-  const keys = new Map<string, string>();
+  const keyFor = remembering(
+    typed => phone.safeParse(typed).data ?? taxId.safeParse(typed).data ?? shopKey(typed),
+  );
   return (line: Line, typed: string | undefined): Retailer | undefined => {
     if (!typed) return undefined;
-    const key =
-      keys.get(typed) ??
-      phone.safeParse(typed).data ??
-      taxId.safeParse(typed).data ??
-      shopKey(typed);
-    keys.set(typed, key);
-    const [retailer, namesake] = named.get(key) ?? [];
+    const [retailer, namesake] = named.get(keyFor(typed)) ?? [];
     if (retailer && !namesake) return retailer;
     table.fault(line, column, namesake ? 'retailer_ambiguous' : 'retailer_unknown');
     return undefined;

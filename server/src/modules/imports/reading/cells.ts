@@ -1,9 +1,9 @@
 import {amount, check, day, type Paise, phone} from '@brakeline/contract';
-import {DateTime, Info} from 'luxon';
+import {Info} from 'luxon';
 import type * as z from 'zod';
 import type {CellFormat} from '../../../platform/workbook-parts.ts';
-import {EXCEL_DAY_ZERO} from '../../../platform/workbook.ts';
 import type {Fault} from '../faults.ts';
+import {fromExcelDay} from './xlsx-numbers.ts';
 
 export type Reading<Value> = {value: Value} | Pick<Fault, 'code' | 'params'>;
 
@@ -78,10 +78,7 @@ const DAY_FORMS = [
 ];
 
 function toIsoDay(text: string): string {
-  if (/^\d{5}(\.\d+)?$/.test(text)) {
-    const dayZero = DateTime.fromMillis(EXCEL_DAY_ZERO, {zone: 'utc'});
-    return dayZero.plus({days: parseInt(text, 10)}).toISODate() ?? '';
-  }
+  if (/^\d{5}(\.\d+)?$/.test(text)) return fromExcelDay(Number(text));
   const parts = DAY_FORMS.map(form => form.exec(text)?.groups).find(Boolean);
   const {date = '', month = '', year = ''} = parts ?? {};
   const monthNumber = Number(month) || MONTHS.findIndex(name => name.startsWith(month)) + 1;

@@ -37,8 +37,8 @@ export async function readTable<Columns extends readonly Column[]>(
   const {header, lines} = chooseSheet(await readSheets(content, headings), headings);
   const table = new Table<ValuesOf<Columns>>(columns, header);
 
-  // An unquoted `1,175` pushes the cells after it along, which leaves its line the wider.
-  const headed = header.cells.length;
+  // In CSV, an unquoted `1,175` pushes the cells after it along, which leaves its line the wider.
+  const headed = isZip(content) ? Infinity : header.cells.length;
   const narrowest = lines
     .filter(({row}) => row > header.row)
     .reduce((width, {cells}) => Math.min(width, cells.length), Infinity);

@@ -1,49 +1,100 @@
-import readExcelFile from 'read-excel-file/node';
+// Read as a stream: a library that opens a whole sheet takes over 400 MB at the row limit, holds up
+// every other request meanwhile, and hides the formats and failed formulas that change a cell's sense.
 import {Refusal} from '../../../platform/refusal.ts';
+import {ROWS_PER_SHEET} from '../../../platform/workbook.ts';
 import {unusableFile} from '../faults.ts';
-import {inTurns} from '../in-turns.ts';
-import {type Line, type Sheet, tidy} from './sheet.ts';
-import {type MarkedCell, surveyWorkbook} from './xlsx-survey.ts';
+import {remembering} from './remembering.ts';
+import {type Line, MOST_CELLS, MOST_LINES, type Sheet, sheetTooBig, tooManyRows} from './sheet.ts';
+import {numberReader} from './xlsx-numbers.ts';
+import {type Outline, readOutline, textReader} from './xlsx-outline.ts';
+import {type Attributes, readZippedXml, type XmlListener} from './zipped-xml.ts';
 
-const EXCEL_DIGITS = 15;
+const NO_RESULT = '#N/A';
 
 export const isZip = (content: Buffer) => content.toString('latin1', 0, 4) === 'PK\x03\x04';
 
-function textOf(value: unknown): string {
-  if (value instanceof Date) return value.toISOString().slice(0, 10);
-  if (typeof value !== 'number') return tidy(String(value ?? ''));
-  // Digits past those that Excel keeps are noise in a fraction, and lost in a whole number.
-  return value < 10 ** EXCEL_DIGITS
-    ? String(Number(value.toPrecision(EXCEL_DIGITS)))
-    : value.toExponential();
+interface Cell {
+  tag: Attributes;
+  content: string;
+  isFormula?: boolean;
 }
 
-function asShown(value: unknown, {format}: MarkedCell): unknown {
-  if (!format) return '#N/A';
-  if (typeof value !== 'number') return value;
-  if (/^0+$/.test(format)) return textOf(value).padStart(format.length, '0');
-  const [positive = '', negative = ''] = format.split(';');
-  const side = /\b[CD]r\b/.exec(value < 0 ? negative : positive);
-  return side ? `${textOf(Math.abs(value))} ${side[0]}` : value;
+/** `AB12` → 28 */
+function columnOf(address: string): number {
+  let column = 0;
+  for (let place = 0; address.charAt(place) >= 'A'; place += 1)
+    column = column * 26 + address.charCodeAt(place) - 64;
+  return column;
+}
+
+function cellReader({sharedTexts, formats, from1904}: Outline) {
+  const readText = textReader();
+  const numbersOf = remembering(format => numberReader(format, from1904));
+  return ({tag: {t: type = 'n', s: style = '0'}, content, isFormula}: Cell): string => {
+    if (type === 'e' || (type === 'n' && isFormula && !content)) return NO_RESULT;
+    if (!content) return '';
+    if (type === 'n') return numbersOf(formats[Number(style)] ?? '')(Number(content));
+    if (type === 's') return sharedTexts[Number(content)] ?? NO_RESULT;
+    if (type === 'b') return content === '1' ? 'TRUE' : 'FALSE';
+    return type === 'd' ? content.slice(0, 10) : readText(content);
+  };
+}
+
+function sheetListener(
+  readCell: (cell: Cell) => string,
+  onLine: (line: Line) => void,
+): XmlListener {
+  let row = 0;
+  let column = 0;
+  let cells: string[] = [];
+  let cell: Cell = {tag: {}, content: ''};
+
+  function keep(text: string) {
+    if (!text) return;
+    if (Math.max(row, 1) * column > MOST_CELLS) throw sheetTooBig();
+    while (cells.length < column) cells.push('');
+    cells[column - 1] = text;
+  }
+
+  return {
+    open(name, attributes) {
+      if (name === 'c') {
+        cell = {tag: attributes(), content: ''};
+        column = columnOf(cell.tag.r ?? '') || column + 1;
+      } else if (name === 'row') {
+        row = Number(attributes().r) || row + 1;
+        column = 0;
+        cells = [];
+        if (row > ROWS_PER_SHEET) throw sheetTooBig();
+      }
+    },
+    close(name, text) {
+      if (name === 'v' || name === 't') cell.content += text;
+      else if (name === 'f') cell.isFormula = true;
+      else if (name === 'c') keep(readCell(cell));
+      else if (name === 'row' && cells.length > 0) onLine({row, cells});
+    },
+  };
 }
 
 async function readSheets(content: Buffer): Promise<Sheet[]> {
-  const markedCells = await surveyWorkbook(content);
+  const outline = await readOutline(content);
+  if (outline.sheetNames.size === 0) throw unusableFile('workbook_damaged');
+  const readCell = cellReader(outline);
   const sheets: Sheet[] = [];
-  for (const {sheet: name, data} of await readExcelFile(content)) {
-    const rows: unknown[][] = data;
-    await inTurns(markedCells[sheets.length] ?? [], cell => {
-      const values = rows[cell.row - 1];
-      if (values && cell.column <= values.length)
-        values[cell.column - 1] = asShown(values[cell.column - 1], cell);
-    });
+  let cellCount = 0;
+  await readZippedXml(content, path => {
+    const name = outline.sheetNames.get(path);
+    if (name === undefined) return undefined;
     const lines: Line[] = [];
-    await inTurns(rows.entries(), ([index, values]) => {
-      const cells = values.map(textOf);
-      if (cells.some(Boolean)) lines.push({row: index + 1, cells});
-    });
     sheets.push({name, lines});
-  }
+    return sheetListener(readCell, line => {
+      cellCount += line.cells.length;
+      if (cellCount > MOST_CELLS) throw sheetTooBig();
+      // An array that has grown has room to spare, which a copy of it does not.
+      if (lines.push({row: line.row, cells: line.cells.slice()}) > MOST_LINES) throw tooManyRows();
+    });
+  });
   return sheets;
 }
 
