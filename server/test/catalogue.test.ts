@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {atOnce} from './support/client.ts';
 import {testCompany} from './support/test-company.ts';
 
 const company = testCompany();
@@ -114,4 +115,17 @@ test('a deactivated region takes no new users', async () => {
   await expect(company.addAccount('mechanic', {regionId: id})).rejects.toMatchObject({
     code: 'region_inactive',
   });
+});
+
+test('parts and prices that are changed at once do not deadlock', async () => {
+  const {answers: regions} = await atOnce(6, () => company.addRegion());
+  const {answers: parts} = await atOnce(7, () => company.addPart());
+  const {refusals} = await atOnce(120, index => {
+    const {id: productId} = parts[index % parts.length];
+    const {id: regionId} = regions[index % regions.length];
+    return index % 5 < 2
+      ? company.admin.patch(`/products/${productId}`, {name: `Pad ${index}`})
+      : company.admin.put('/prices', {productId, regionId, unitPrice: '1.00', mrp: '2.00'});
+  });
+  expect(refusals).toEqual([]);
 });

@@ -3,6 +3,7 @@ import {Injectable} from '@nestjs/common';
 import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
 import {AuditService} from '../audit/audit.service.ts';
+import {lockCatalogue} from './catalogue-lock.ts';
 import {deletePrice, listPrices, upsertPrices} from './prices.queries.ts';
 import {raiseCatalogueVersion} from './regions.queries.ts';
 
@@ -25,6 +26,7 @@ export class PricesService {
 
   /** The caller writes the audit row. */
   async setMany({tx}: Actor, prices: NewPrice[]) {
+    await lockCatalogue(tx);
     const updatedAt = this.clock.now();
     await upsertPrices(
       tx,
@@ -35,6 +37,7 @@ export class PricesService {
   }
 
   async withdraw(actor: Actor, key: PriceKey) {
+    await lockCatalogue(actor.tx);
     const {rowCount} = await deletePrice(actor.tx, key);
     if (rowCount) {
       await raiseCatalogueVersion(actor.tx, [key.regionId]);

@@ -6,6 +6,7 @@ import {once} from '../../platform/idempotency.ts';
 import {found} from '../../platform/refusal.ts';
 import {AuditService} from '../audit/audit.service.ts';
 import {MediaService} from '../media/media.service.ts';
+import {lockCatalogue} from './catalogue-lock.ts';
 import {
   findProduct,
   insertProduct,
@@ -41,6 +42,7 @@ export class ProductsService {
   }
 
   async update(actor: Actor, {id, ...asked}: ProductChanges): Promise<Product> {
+    await lockCatalogue(actor.tx);
     const changes = changedFields(await this.get(actor, id), asked);
     await this.media.attach(actor, [changes.imageUrl]);
     await updateProduct(actor.tx, {...changes, id});
@@ -52,6 +54,7 @@ export class ProductsService {
   /** Creates or rewords many products at once, by id. The caller writes the audit row. */
   async saveMany({tx}: Actor, products: ProductText[]): Promise<void> {
     if (products.length === 0) return;
+    await lockCatalogue(tx);
     await upsertProducts(tx, products);
     await raiseCatalogueVersion(tx);
   }
