@@ -4,6 +4,7 @@ import {Database} from '../src/database/database.ts';
 import {UsersService} from '../src/modules/users/users.service.ts';
 import {TAX_ID} from './support/accounts.ts';
 import {atOnce} from './support/client.ts';
+import {holdLocks} from './support/locks.ts';
 import {testCompany} from './support/test-company.ts';
 
 const company = testCompany();
@@ -154,6 +155,34 @@ test('the audit row names a changed personal field without its value', async () 
       [user.id],
     ),
   ).toEqual([{changes: {shopName: 'Renamed Motors'}, personal_fields: ['phone']}]);
+});
+
+test.each([{phone: '9844400001'}, {email: 'right@example.test'}, {email: null}])(
+  'correcting an account to %o signs out whoever held its earlier details',
+  async changes => {
+    const stranger = await company.addUser('mechanic', {email: `${randomUUID()}@example.test`});
+    await change(stranger, changes);
+    await expect(stranger.get('/me')).rejects.toMatchObject({code: 'signed_out'});
+  },
+);
+
+test("a first e-mail address signs nobody out, and neither does an admin's own new number", async () => {
+  const admin = await company.addUser('admin');
+  await change(admin, {email: 'first@example.test'});
+  await change(admin, {phone: '9844400002'}, admin);
+  expect(await admin.get('/me')).toMatchObject({phone: '+919844400002'});
+});
+
+test("changing a shop's phone does not deadlock with a bill that is being posted", async () => {
+  const shop = await company.addAccount('retailer');
+  // A bill's foreign key takes the first lock, and its posting the second.
+  const lockShop = strength => `select from users where id = '${shop.id}' for ${strength}`;
+  const posting = await holdLocks(company.databaseUrl, lockShop('key share'));
+  const changed = change(shop, {phone: '9844400003'});
+  await posting.untilWaitedFor();
+  await posting.client.query(lockShop('no key update'));
+  await posting.release();
+  expect(await changed).toMatchObject({phone: '+919844400003'});
 });
 
 test('many users are saved at once, a salesman after his 6,000 retailers included', async () => {

@@ -78,8 +78,9 @@ export const findProfile = prepared((db, {id}: Slots<ById>) =>
     .where(eq(users.id, id)),
 );
 
+/** As strong as a change of phone needs. Strengthening it later could deadlock with a posting. */
 export const lockUser = ({db}: Transaction, id: string) =>
-  db.select().from(users).where(eq(users.id, id)).for('no key update');
+  db.select().from(users).where(eq(users.id, id)).for('update');
 
 export const insertUser = insertInto(users);
 

@@ -102,7 +102,9 @@ export class UsersService {
     const {role, status, assignedSalesmanId = user.assignedSalesmanId} = changes;
     await checkStanding(admin, user, changes);
     await checkPlacement(admin.tx, user, changes);
-    if (changes.phone && !approvedAt) await endSignIns(admin.tx, id);
+    // Or whoever signed in with a mistyped or lost number or address would keep the account.
+    const replacesContact = changes.phone || (user.email && changes.email !== undefined);
+    if (replacesContact && id !== admin.id) await endSignIns(admin.tx, id);
     await updateUser(admin.tx, id, {
       ...(role && {assignedSalesmanId: null}),
       ...(status && {statusReason: null}),
