@@ -4,7 +4,8 @@ import type {NestFastifyApplication} from '@nestjs/platform-fastify';
 import type {FastifyInstance} from 'fastify';
 import {AppModule} from './app.module.ts';
 import {DESK_FOLDER, serveBrowserApp} from './platform/http/desk.ts';
-import {createHttpServer, nestLogger} from './platform/http/http-server.ts';
+import {createHttpServer} from './platform/http/http-server.ts';
+import {nestLogger} from './platform/http/log.ts';
 import {PlatformModule, type Surroundings} from './platform/platform.module.ts';
 
 /** The whole server, ready to listen. */

@@ -20,6 +20,7 @@ test('listens on loopback in India by default', () => {
 
 test.each([
   ['DATABASE_URL', undefined],
+  ['DATABASE_URL', 'postgres://localhost/brakeline?options=-c%20jit%3Don'],
   ['AUTH_SECRET', undefined],
   ['AUTH_SECRET', 'short'],
   ['PUBLIC_URL', 'http://brakeline.example.com'],

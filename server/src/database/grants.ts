@@ -5,13 +5,13 @@ import {columnLimits} from './access.ts';
 import {databaseRoles, roleName} from './roles.ts';
 import * as schema from './schema/index.ts';
 
-export const everyRole = databaseRoles.map(roleName).join(', ');
+const everyRole = databaseRoles.map(roleName).join(', ');
 
 /** Roles belong to the whole cluster, so another database may be creating them at this moment. */
 export const createRoles = databaseRoles
   .map(roleName)
   .flatMap(role => [
-    `create role ${role}`,
+    `if to_regrole('${role}') is null then create role ${role}; end if`,
     `if not pg_has_role('${role}', 'usage') then grant ${role} to current_user; end if`,
   ])
   .map(
@@ -37,6 +37,6 @@ export function grantsFromPolicies(): string {
   return [
     `grant usage on schema public to ${everyRole};`,
     `revoke all on all tables in schema public from ${everyRole};`,
-    ...grants,
+    ...grants.sort(),
   ].join('\n');
 }

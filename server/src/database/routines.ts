@@ -1,4 +1,4 @@
-import {everyRole} from './grants.ts';
+import {roles} from '@brakeline/contract';
 import {roleName} from './roles.ts';
 import {summaryTriggers} from './summary-triggers.ts';
 
@@ -24,7 +24,7 @@ export const routines = `
     perform graphile_worker.add_job(task, payload);
   end $$;
   revoke all on function add_job from public;
-  grant execute on function add_job to ${everyRole};
+  grant execute on function add_job to ${[...roles.map(roleName), roleName('system')].join()};
 
   create or replace function refuse_change() returns trigger language plpgsql as $$
   begin

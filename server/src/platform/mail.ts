@@ -2,6 +2,8 @@ import {createTransport} from 'nodemailer';
 
 const TIMEOUT_MS = 5000;
 
+type SmtpError = Error & {response?: string; responseCode?: number; command?: string};
+
 export interface MailSender {
   send(mail: {to: string; subject: string; text: string}): Promise<void>;
 }
@@ -15,7 +17,11 @@ export function smtpSender(url: string, from: string): MailSender {
   const transport = createTransport(address.href);
   return {
     async send(mail) {
-      await transport.sendMail({from, ...mail});
+      await transport.sendMail({from, ...mail}).catch((error: SmtpError) => {
+        if (!error.response) throw error;
+        // The server's own words may quote the recipient or the message.
+        throw new Error(`The mail server answered ${error.responseCode} to ${error.command}.`);
+      });
     },
   };
 }

@@ -1,9 +1,19 @@
-import {mkdir, open, rm, writeFile} from 'node:fs/promises';
+import {access, constants, mkdir, open, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {Readable} from 'node:stream';
+import {SetupError} from './settings.ts';
 
 const variants = ['full', 'thumbnail'] as const;
-export type MediaVariant = (typeof variants)[number];
+type MediaVariant = (typeof variants)[number];
+
+const makeFolder = (folder: string) => mkdir(folder, {recursive: true, mode: 0o750});
+
+export const checkMediaFolder = (folder: string) =>
+  makeFolder(folder)
+    .then(() => access(folder, constants.W_OK))
+    .catch(({message}: Error) => {
+      throw new SetupError(`MEDIA_DIR cannot be written to: ${message}.`);
+    });
 
 /** The files behind upload addresses (`/media/<id>`). */
 export class MediaStore {
@@ -11,7 +21,7 @@ export class MediaStore {
 
   async write(url: string, variant: MediaVariant, content: Buffer): Promise<void> {
     const file = this.fileOf(url, variant);
-    await mkdir(path.dirname(file), {recursive: true, mode: 0o750});
+    await makeFolder(path.dirname(file));
     await writeFile(file, content, {flush: true});
   }
 

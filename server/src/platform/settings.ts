@@ -10,7 +10,9 @@ const holding = (slot: string) => z.includes(slot, `must hold ${slot}`);
 
 const databaseUrl = z
   .string('is not set')
-  .regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user@host/brakeline');
+  .regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user@host/brakeline')
+  // They would replace the pool's own, which make each connection start without any grant.
+  .refine(url => !/[?&]options=/.test(url), 'must not hold `options`');
 
 const environment = z
   .object({

@@ -17,11 +17,13 @@ export async function startSmsGateway() {
   return Object.assign(gateway, {url, stop: () => server.close()});
 }
 
-export async function startMailServer() {
+export async function startMailServer({refusing = false} = {}) {
   const messages = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo: ({address}, _session, done) =>
+      done(refusing ? new Error(`<${address}> is unknown here`) : null),
     async onData(stream, {envelope}, done) {
       const [headers, ...body] = (await text(stream)).split('\r\n\r\n');
       messages.unshift({to: envelope.rcptTo[0].address, headers, text: body.join('\n')});

@@ -1,7 +1,7 @@
 import {type ErrorBody, type ErrorCode, errors, limits} from '@brakeline/contract';
 import {type ArgumentsHost, Catch, type ExceptionFilter, HttpException} from '@nestjs/common';
 import type {FastifyReply} from 'fastify';
-import {DatabaseUnavailable, postgresError, withoutQuery} from '../../database/errors.ts';
+import {DatabaseUnavailable, postgresError} from '../../database/errors.ts';
 import {Refusal} from '../refusal.ts';
 import {tooLarge} from './request-input.ts';
 
@@ -36,11 +36,11 @@ function toRefusal(error: unknown): Refusal {
 
 export function sendError(error: unknown, reply: FastifyReply): void {
   const {status, code, message, details, cause} = toRefusal(error);
-  const fault = withoutQuery(cause);
-  // The stack alone: an error's other fields can hold the values of a row.
-  if (fault) reply.log.error({stack: fault instanceof Error ? fault.stack : String(fault)}, code);
+  if (cause) reply.log.error({err: cause}, code);
   if (details && 'retryAfter' in details) reply.header('retry-after', details.retryAfter);
+  // A download that fails before its first byte has already named its file.
   reply
+    .removeHeader('content-disposition')
     .status(status)
     .headers({'content-type': 'application/json', 'cache-control': 'no-store'})
     .send({code, message, details} satisfies ErrorBody);

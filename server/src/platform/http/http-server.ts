@@ -3,26 +3,19 @@ import {limits} from '@brakeline/contract';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
-import type {LoggerService} from '@nestjs/common';
 import {FastifyAdapter} from '@nestjs/platform-fastify';
-import {
-  type FastifyBaseLogger,
-  type FastifyInstance,
-  type FastifyReply,
-  LogController,
-} from 'fastify';
-import {withoutQuery} from '../../database/errors.ts';
+import type {FastifyInstance, FastifyReply} from 'fastify';
 import type {Settings} from '../settings.ts';
+import {drain} from './drain.ts';
 import {sendError} from './error.filter.ts';
+import {logOptions} from './log.ts';
 
 /** Fastify with its limits, security headers, compression and request log. */
 export async function createHttpServer(settings: Settings): Promise<FastifyAdapter> {
   const adapter = new FastifyAdapter({
     bodyLimit: limits.jsonBytes,
     trustProxy: settings.TRUST_PROXY,
-    logger: {level: settings.LOG_LEVEL},
-    // Fastify's own lines hold the whole address, with its search text and link tokens.
-    logController: new LogController({disableRequestLogging: true}),
+    ...logOptions(settings.LOG_LEVEL),
     genReqId: () => randomUUID(),
     frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) =>
       sendError(error, reply),
@@ -46,12 +39,6 @@ export async function createHttpServer(settings: Settings): Promise<FastifyAdapt
     log.info({method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime)});
     done();
   });
+  fastify.addHook('preClose', async () => drain(fastify.server));
   return adapter;
 }
-
-/** Sends Nest's warnings and errors to the request log. */
-export const nestLogger = (log: FastifyBaseLogger): LoggerService => ({
-  log: (message: unknown) => log.debug(message),
-  warn: (message: unknown) => log.warn(message),
-  error: (message: unknown) => log.error(withoutQuery(message)),
-});
