@@ -18,7 +18,6 @@ import {scanResults} from './scans.ts';
 import {roles} from './users.ts';
 
 export const claimKinds = ['redemption', 'product_issue'] as const;
-export type ClaimKind = (typeof claimKinds)[number];
 
 export const claimStatuses = ['submitted', 'approved', 'rejected', 'fulfilled'] as const;
 export type ClaimStatus = (typeof claimStatuses)[number];

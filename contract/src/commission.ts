@@ -6,7 +6,6 @@ import {defineErrors, defineRoutes, nothing} from './route.ts';
 export * from './targets.ts';
 
 export const commissionStatuses = ['accrued', 'paid'] as const;
-export type CommissionStatus = (typeof commissionStatuses)[number];
 
 const commission = z.object({
   id: stored.id,
@@ -80,7 +79,6 @@ const salesmanRate = z.object({
   /** Null where the company's applies. */
   rate: rate.nullable(),
 });
-export type SalesmanRate = z.output<typeof salesmanRate>;
 
 export type RateFilters = z.output<typeof searching>;
 

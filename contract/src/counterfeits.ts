@@ -24,7 +24,6 @@ const suspectRegion = z.object({
   mechanics: z.number(),
   lastSeenOn: stored.day,
 });
-export type SuspectRegion = z.output<typeof suspectRegion>;
 
 const reportedBatch = z.object({
   batchId: stored.id,
@@ -34,7 +33,6 @@ const reportedBatch = z.object({
   complaints: z.number(),
   lastSeenOn: stored.day,
 });
-export type ReportedBatch = z.output<typeof reportedBatch>;
 
 export const counterfeitRoutes = defineRoutes({
   codes: {

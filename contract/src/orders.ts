@@ -116,7 +116,6 @@ export const priceChanges = z.array(
     unitPrice: money.nullable(),
   }),
 );
-export type PriceChanges = z.output<typeof priceChanges>;
 
 export const orderRoutes = defineRoutes({
   list: {
