@@ -14,6 +14,8 @@ export default defineConfig({
   outputDir: '../test-results',
   globalSetup: './support/build-app.ts',
   fullyParallel: true,
+  // Each journey has a server of its own, and PostgreSQL allows 100 connections by default.
+  workers: 2,
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   timeout: 120_000,
