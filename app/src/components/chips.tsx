@@ -106,5 +106,6 @@ export function FilterChips<Value>({
       ))}
     </View>
   );
-  return wraps ? group : <ChipBar>{group}</ChipBar>;
+  if (wrap) return group;
+  return wraps ? <View className="-my-1">{group}</View> : <ChipBar>{group}</ChipBar>;
 }

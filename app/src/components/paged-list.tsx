@@ -2,6 +2,7 @@ import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useWide} from '../theme';
 import type {Paged} from '../utils/paged';
 import {keyboardScrolling} from './keyboard-scrolling';
 import {Page, useRefreshControl} from './screen';
@@ -24,6 +25,7 @@ interface PagedListProps<Item> extends Contents<Item> {
   header?: ReactNode;
   floating?: ReactNode;
   columns?: number;
+  wideColumns?: number;
   /** The search and filters as one value. When it changes, the list returns to its top. */
   filterKey?: string;
 }
@@ -61,7 +63,8 @@ export function ListBody<Item>({
   toolbar,
   header,
   floating,
-  columns,
+  columns = 1,
+  wideColumns = columns,
   filterKey,
 }: PagedListProps<Item>) {
   const refreshControl = useRefreshControl(list.refreshing, list.refresh);
@@ -78,7 +81,7 @@ export function ListBody<Item>({
       <FlashList
         ref={scroller}
         data={list.items}
-        numColumns={columns}
+        numColumns={useWide() ? wideColumns : columns}
         keyExtractor={keyOf}
         renderItem={({item, index}) => (
           <View className="grow px-1.5 pb-3">{renderItem(item, index)}</View>

@@ -56,10 +56,13 @@ interface ScreenProps extends PageProps {
   onRefresh?(): unknown;
   /** For a screen with no header: a narrow column in the middle, clear of the status bar. */
   centered?: boolean;
+  /** Uses a desk's whole width, for cards in a Grid. */
+  wide?: boolean;
 }
 
 /** A scrolling column with the gutter around it and the gap between its children. */
-export function Screen({children, floating, onRefresh, centered}: ScreenProps) {
+export function Screen({children, floating, onRefresh, centered, wide}: ScreenProps) {
+  const width = wide ? 'max-w-5xl' : 'max-w-2xl';
   const insets = useSafeAreaInsets();
   const [refreshing, setRefreshing] = useState(false);
   const refreshControl = useRefreshControl(refreshing, async () => {
@@ -76,7 +79,7 @@ export function Screen({children, floating, onRefresh, centered}: ScreenProps) {
         style={centered && {marginTop: insets.top}}
         contentContainerClassName="grow">
         <View
-          className={`w-full grow gap-3 self-center px-4 pt-4 ${centered ? 'max-w-md justify-center' : 'max-w-5xl'} ${floating ? 'pb-28' : 'pb-4'}`}>
+          className={`w-full grow gap-3 self-center px-4 pt-4 ${centered ? 'max-w-md justify-center' : width} ${floating ? 'pb-28' : 'pb-4'}`}>
           {children}
         </View>
       </ScrollView>

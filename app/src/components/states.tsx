@@ -66,7 +66,7 @@ export function StaleNotice({error, onRetry}: ErrorStateProps) {
     <Notice
       tone="warning"
       icon={isOffline(error) ? 'cloud-off-outline' : undefined}
-      message={t('common.states.stale')}
+      message={t(isOffline(error) ? 'common.states.offlineCopy' : 'common.states.stale')}
       action={{label: t('common.retry'), onPress: onRetry}}
     />
   );

@@ -1,6 +1,9 @@
 import {NavigationContext} from '@react-navigation/native';
 import {useCallback, useContext, useEffect, useRef, useState, useSyncExternalStore} from 'react';
-import {useAppSelector} from './use-data';
+import {toast} from '../components/toast';
+import {readsRetried} from '../features/connection.slice';
+import {offline} from '../services/failures';
+import {useAppSelector, useData} from './use-data';
 
 /** Like `useIsFocused`, but also for use outside any screen, where it is always true. */
 function useInView() {
@@ -23,6 +26,7 @@ function useInView() {
  * view, so that hidden screens cost no signal. Only the user's own `refresh` shows as `refreshing`.
  */
 export function useRefreshing(reload: () => unknown, busy: boolean) {
+  const {store} = useData();
   const inView = useInView();
   const revision = useAppSelector(state => (inView ? state.connection.revision : null));
   const loadedAt = useRef(revision);
@@ -39,6 +43,9 @@ export function useRefreshing(reload: () => unknown, busy: boolean) {
     setRefreshing(true);
     await reload();
     setRefreshing(false);
+    // Nothing else on the screen would show that it was tried.
+    if (!store.getState().connection.online)
+      toast.failure(offline, () => store.dispatch(readsRetried()));
   }
 
   return {refreshing, refresh};

@@ -2,7 +2,7 @@ import {errorBody, errors, type ErrorCode} from '@brakeline/contract';
 import {isAxiosError} from 'axios';
 import {isFailure, type Failure} from '../utils/failure';
 
-const offline: Failure = {code: 'offline', message: 'There is no connection.'};
+export const offline: Failure = {code: 'offline', message: 'There is no connection.'};
 const timeout: Failure = {code: 'timeout', message: 'The server took too long to answer.'};
 export const fileMissing: Failure = {
   code: 'file_missing',

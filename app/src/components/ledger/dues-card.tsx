@@ -48,7 +48,7 @@ interface DuesCardProps {
   title?: string;
   label: string;
   amount: Paise;
-  dues: {overdue: Paise; ageing: Ageing};
+  dues: {overdue: Paise; ageing?: Ageing};
 }
 
 export function DuesCard({title, label, amount, dues: {overdue, ageing}}: DuesCardProps) {
@@ -68,22 +68,25 @@ export function DuesCard({title, label, amount, dues: {overdue, ageing}}: DuesCa
           )}
         </View>
       </View>
-      <AgeingBar ageing={ageing} />
+      {ageing && <AgeingBar ageing={ageing} />}
     </Card>
   );
 }
 
+type Balance = Pick<Ledger, 'balance' | 'overdue'> & Partial<Pick<Ledger, 'ageing' | 'asOf'>>;
+
 /** One retailer's balance, which below zero is an advance. */
-export function BalanceCard({ledger, named}: {ledger: Ledger; named: boolean}) {
+export function BalanceCard({title, dues}: {title?: string; dues: Balance}) {
   const {t} = useTranslation();
-  const {shopName, balance, asOf} = ledger;
-  const when = toDay(asOf) === today() ? formatTime(asOf) : formatInstant(asOf);
+  const {balance, asOf} = dues;
+  const kind = t(balance < 0 ? 'ledger.inAdvance' : 'ledger.outstanding');
+  const when = asOf && (toDay(asOf) === today() ? formatTime(asOf) : formatInstant(asOf));
   return (
     <DuesCard
-      title={named ? shopName : undefined}
-      label={t(balance < 0 ? 'ledger.advanceAsOf' : 'ledger.outstandingAsOf', {when})}
+      title={title}
+      label={when ? t('ledger.asOf', {kind, when}) : kind}
       amount={Math.abs(balance)}
-      dues={ledger}
+      dues={dues}
     />
   );
 }

@@ -60,6 +60,7 @@ export const common = {
         'Could not refresh. This may be out of date.',
         'रीफ़्रेश नहीं हुआ। जानकारी पुरानी हो सकती है।',
       ],
+      offlineCopy: ['Offline. May be out of date.', 'ऑफ़लाइन। जानकारी पुरानी हो सकती है।'],
       nothingToChoose: ['Nothing to choose from yet', 'अभी चुनने के लिए कुछ नहीं है'],
       noMatches: ['Nothing found', 'कुछ नहीं मिला'],
       noMatchesHint: ['Check the spelling, or try fewer words.', 'स्पेलिंग जाँचें या कम शब्द लिखें।'],

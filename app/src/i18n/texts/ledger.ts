@@ -4,8 +4,9 @@ import type {Area} from '../area';
 export const ledger = {
   texts: {
     title: ['Ledger', 'खाता'],
-    outstandingAsOf: ['Outstanding · as of {{when}}', 'बकाया · {{when}} तक'],
-    advanceAsOf: ['Paid in advance · as of {{when}}', 'एडवांस जमा · {{when}} तक'],
+    outstanding: ['Outstanding', 'बकाया'],
+    inAdvance: ['Paid in advance', 'एडवांस जमा'],
+    asOf: ['{{kind}} · as of {{when}}', '{{kind}} · {{when}} तक'],
     overdue: ['{{amount}} overdue', '{{amount}} ओवरड्यू'],
     ageing: {
       notDue: ['Not due', 'अभी ड्यू नहीं'],

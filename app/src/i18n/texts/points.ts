@@ -4,6 +4,7 @@ import type {Area} from '../area';
 export const points = {
   texts: {
     title: ['Points', 'पॉइंट'],
+    andClaims: ['Points & claims', 'पॉइंट और क्लेम'],
     amount_one: ['{{count, grouped}} point', '{{count, grouped}} पॉइंट'],
     amount_other: ['{{count, grouped}} points', '{{count, grouped}} पॉइंट'],
     balance: ['Points balance', 'पॉइंट बैलेंस'],

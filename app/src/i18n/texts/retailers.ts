@@ -17,8 +17,6 @@ export const retailers = {
     ],
     noneLeft: ['None left here', 'यहाँ अब कोई नहीं है'],
     showAll: ['Show all retailers', 'सभी रिटेलर देखें'],
-    outstanding: ['Outstanding', 'बकाया'],
-    advance: ['Advance', 'एडवांस'],
     noDues: ['No dues', 'बकाया नहीं'],
     call: ['Call', 'कॉल करें'],
     notes: ['Collection notes', 'वसूली के नोट'],

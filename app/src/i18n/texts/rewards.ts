@@ -3,6 +3,7 @@ import type {Area} from '../area';
 export const rewards = {
   texts: {
     title: ['Rewards', 'इनाम'],
+    see: ['See rewards', 'इनाम देखें'],
     sections: ['Rewards, claims or history', 'इनाम, क्लेम या हिस्ट्री'],
     none: ['No rewards on offer yet', 'अभी कोई इनाम नहीं है'],
     noneHint: ['Keep earning. Your points do not expire.', 'पॉइंट कमाते रहें। ये कभी खत्म नहीं होते।'],

@@ -27,7 +27,7 @@ export const rewardsScreens: Screens<RewardsParams> = {
   },
   Points: {
     component: RewardsScreen,
-    title: 'points.title',
+    title: 'points.andClaims',
     path: 'points',
     roles: ['mechanic'],
     tab: {icon: 'star-circle-outline'},

@@ -3,10 +3,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ButtonPair, Card, PagedList, SectionTitle, Text} from '../../components';
 import {BalanceCard} from '../../components/ledger/dues-card';
+import {useLedger} from '../../hooks/use-ledger';
 import {usePaged} from '../../hooks/use-paged';
 import {useUser} from '../../hooks/use-session';
 import {collectionsApi} from '../../services/collections.api';
-import {ledgerApi} from '../../services/ledger.api';
 import {formatInstant} from '../../utils/dates';
 import type {ScreenProps} from '../../utils/screen-props';
 import {Note, useUnsentNotes} from './components/note';
@@ -18,7 +18,7 @@ export function CollectionNotesScreen({route}: ScreenProps<'CollectionNotes'>) {
   const navigation = useNavigation();
   const {role} = useUser();
   const [adding, setAdding] = useState(false);
-  const {firstPage: ledger} = usePaged(ledgerApi.list, {retailerId});
+  const {dues, shopName} = useLedger(retailerId);
   const notes = usePaged(collectionsApi.notes, {retailerId});
   const unsent = useUnsentNotes(retailerId, notes.items);
   const addNote = {
@@ -29,7 +29,7 @@ export function CollectionNotesScreen({route}: ScreenProps<'CollectionNotes'>) {
 
   const header = (
     <>
-      {ledger && <BalanceCard ledger={ledger} named />}
+      {dues && <BalanceCard title={shopName} dues={dues} />}
       <ButtonPair
         secondary={{
           label: t('ledger.title'),
@@ -74,11 +74,7 @@ export function CollectionNotesScreen({route}: ScreenProps<'CollectionNotes'>) {
         }}
       />
       {adding && (
-        <NoteSheet
-          retailerId={retailerId}
-          shopName={ledger?.shopName}
-          onClose={() => setAdding(false)}
-        />
+        <NoteSheet retailerId={retailerId} shopName={shopName} onClose={() => setAdding(false)} />
       )}
     </>
   );

@@ -30,7 +30,7 @@ export function DashboardScreen() {
   const {totals, needs, topParts, topRetailers} = useDashboard(filters);
 
   return (
-    <Screen onRefresh={totals.refresh}>
+    <Screen wide onRefresh={totals.refresh}>
       <ChipBar>
         <DateRangeFilter value={filters} onChange={setDays} />
         <PickerFilter {...regionFilter} />

@@ -16,7 +16,7 @@ function ImportDesk({documents}: {documents: Documents}) {
 
   if (attempt) {
     return (
-      <Screen key="file">
+      <Screen wide key="file">
         <FileCard
           {...{kind, attempt, progress}}
           onChoose={choose}
@@ -28,7 +28,7 @@ function ImportDesk({documents}: {documents: Documents}) {
     );
   }
   return (
-    <Screen>
+    <Screen wide>
       <FilterChips
         wrap
         label={t('imports.whatToImport')}

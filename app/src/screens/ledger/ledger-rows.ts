@@ -5,7 +5,7 @@ type LedgerRow = LedgerLine | Payment;
 const dayOf = (row: LedgerRow) => ('paidOn' in row ? row.paidOn : row.date);
 
 /** Pending payments come first. Rejected ones stand among the entries, by their day. */
-export function ledgerRows(lines: LedgerLine[], uncredited: Payment[] = []): LedgerRow[] {
+export function ledgerRows(lines: LedgerLine[], uncredited: Payment[]): LedgerRow[] {
   const pending = uncredited.filter(({status}) => status === 'pending_verification');
   const rejected = uncredited.filter(({status}) => status === 'rejected');
   return [

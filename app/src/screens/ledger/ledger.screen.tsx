@@ -4,9 +4,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ButtonPair, PagedList, SectionTitle} from '../../components';
 import {BalanceCard} from '../../components/ledger/dues-card';
-import {usePaged} from '../../hooks/use-paged';
+import {useLedger} from '../../hooks/use-ledger';
 import {useUser} from '../../hooks/use-session';
-import {ledgerApi} from '../../services/ledger.api';
 import type {ScreenProps} from '../../utils/screen-props';
 import {AddEntry} from './components/add-entry';
 import {EntrySheet} from './components/entry-sheet';
@@ -15,7 +14,6 @@ import {UnsentPayments} from './components/unsent-payments';
 import {RecordPaymentSheet} from './components/record-payment-sheet';
 import {StatementSheet} from './components/statement-sheet';
 import {ledgerRows} from './ledger-rows';
-import {useShop} from './shop';
 
 type OpenSheet =
   {name: 'statement'} | {name: 'payment'; bill?: LedgerLine} | {name: 'entry'; line: LedgerLine};
@@ -26,11 +24,11 @@ export function LedgerScreen({route: {params}}: ScreenProps<'Ledger' | 'Retailer
   const navigation = useNavigation();
   const user = useUser();
   const retailerId = params?.retailerId ?? user.id;
-  const {firstPage: ledger, items, ...list} = usePaged(ledgerApi.list, {retailerId});
+  const {lines, dues, uncredited, shopName} = useLedger(retailerId);
   const [sheet, setSheet] = useState<OpenSheet | undefined>(
     params?.pay ? {name: 'payment'} : undefined,
   );
-  const shop = useShop(retailerId, ledger);
+  const shop = {retailerId, shopName};
   const close = () => setSheet(undefined);
   const openPayment = (id: string) => navigation.navigate('PaymentDetail', {id});
   const openLine = (line: LedgerLine) =>
@@ -38,7 +36,7 @@ export function LedgerScreen({route: {params}}: ScreenProps<'Ledger' | 'Retailer
 
   const header = (
     <>
-      {ledger && <BalanceCard ledger={ledger} named={!!shop.shopName} />}
+      {dues && <BalanceCard title={shopName} dues={dues} />}
       <ButtonPair
         secondary={{label: t('ledger.statement'), onPress: () => setSheet({name: 'statement'})}}
         primary={{label: t('payments.record'), onPress: () => setSheet({name: 'payment'})}}
@@ -50,14 +48,14 @@ export function LedgerScreen({route: {params}}: ScreenProps<'Ledger' | 'Retailer
           onPress: () => navigation.navigate('OpenBills', {retailerId}),
         }}
       />
-      <UnsentPayments retailerId={retailerId} arrived={ledger?.uncredited} />
+      <UnsentPayments retailerId={retailerId} arrived={uncredited} />
     </>
   );
 
   return (
     <>
       <PagedList
-        list={{...list, items: items && ledgerRows(items, ledger?.uncredited)}}
+        list={{...lines, items: lines.items && ledgerRows(lines.items, uncredited)}}
         keyOf={({id}) => id}
         renderItem={row =>
           'paidOn' in row ? (

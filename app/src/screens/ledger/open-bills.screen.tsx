@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Notice, PagedList, Row, Text} from '../../components';
 import {BalanceCard} from '../../components/ledger/dues-card';
 import {entryName} from '../../components/ledger/entry-name';
+import {useLedger} from '../../hooks/use-ledger';
 import {usePaged} from '../../hooks/use-paged';
 import {ledgerApi} from '../../services/ledger.api';
 import {formatDay} from '../../utils/dates';
@@ -11,7 +12,6 @@ import type {ScreenProps} from '../../utils/screen-props';
 import {entryLooks} from './components/ledger-row';
 import {UnsentPayments} from './components/unsent-payments';
 import {RecordPaymentSheet} from './components/record-payment-sheet';
-import {useShop} from './shop';
 
 function OpenItemRow({item, onPay}: {item: OpenItem; onPay(): void}) {
   const {t} = useTranslation();
@@ -39,11 +39,10 @@ function OpenItemRow({item, onPay}: {item: OpenItem; onPay(): void}) {
 export function OpenBillsScreen({route}: ScreenProps<'OpenBills'>) {
   const {retailerId} = route.params;
   const {t} = useTranslation();
-  const {firstPage: ledger} = usePaged(ledgerApi.list, {retailerId});
-  const shop = useShop(retailerId, ledger);
+  const {dues, uncredited, shopName} = useLedger(retailerId);
   const openItems = usePaged(ledgerApi.openItems, {retailerId});
   const [paying, setPaying] = useState<OpenItem>();
-  const pending = (ledger?.uncredited ?? [])
+  const pending = uncredited
     .filter(({status}) => status === 'pending_verification')
     .reduce((sum, {amount}) => sum + amount, 0);
   return (
@@ -54,11 +53,11 @@ export function OpenBillsScreen({route}: ScreenProps<'OpenBills'>) {
         renderItem={item => <OpenItemRow item={item} onPay={() => setPaying(item)} />}
         header={
           <>
-            {ledger && <BalanceCard ledger={ledger} named={!!shop.shopName} />}
+            {dues && <BalanceCard title={shopName} dues={dues} />}
             {pending > 0 && (
               <Notice message={t('ledger.pendingNotCounted', {amount: formatRupees(pending)})} />
             )}
-            <UnsentPayments retailerId={retailerId} arrived={ledger?.uncredited} />
+            <UnsentPayments retailerId={retailerId} arrived={uncredited} />
             {!!openItems.items?.length && <Text variant="caption">{t('ledger.chooseToPay')}</Text>}
           </>
         }
@@ -70,7 +69,12 @@ export function OpenBillsScreen({route}: ScreenProps<'OpenBills'>) {
         }}
       />
       {paying && (
-        <RecordPaymentSheet {...shop} bill={paying} onClose={() => setPaying(undefined)} />
+        <RecordPaymentSheet
+          retailerId={retailerId}
+          shopName={shopName}
+          bill={paying}
+          onClose={() => setPaying(undefined)}
+        />
       )}
     </>
   );

@@ -8,7 +8,7 @@ export function ManageScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
-    <Screen>
+    <Screen wide>
       {sections.map(({title, tone, links}) => (
         <Fragment key={title}>
           <SectionTitle title={t(title)} />

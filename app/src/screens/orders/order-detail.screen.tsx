@@ -38,7 +38,7 @@ function Order({order}: {order: OrderDetail}) {
         </View>
         <StatusChip {...statusChip(order.status)} />
       </Card>
-      {role === 'admin' && <AdminActions order={order} />}
+      {role === 'admin' ? <AdminActions order={order} /> : <OrderAgain order={order} />}
       <Card>
         <OrderTimeline order={order} />
       </Card>
@@ -56,7 +56,6 @@ function Order({order}: {order: OrderDetail}) {
       ))}
       <SectionTitle title={t('orders.parts')} />
       <OrderLines lines={order.lines} />
-      {role !== 'admin' && <OrderAgain order={order} />}
       {nextStatuses(order, role).includes('cancelled') && <CancelOrder order={order} />}
     </>
   );

@@ -19,7 +19,6 @@ import {usePaged} from '../../hooks/use-paged';
 import {useRead} from '../../hooks/use-read';
 import {useRegionFilter} from '../../hooks/use-region-filter';
 import {commissionApi} from '../../services/commission.api';
-import {useWide} from '../../theme';
 import type {DateRange} from '../../utils/date-ranges';
 import type {ScreenProps} from '../../utils/screen-props';
 import {CommissionRow} from './components/commission-row';
@@ -74,7 +73,7 @@ export function CommissionListScreen({route: {params}}: ScreenProps<'CommissionL
   return (
     <PagedList
       list={commissions}
-      columns={useWide() ? 2 : 1}
+      wideColumns={2}
       toolbar={toolbar}
       header={header}
       filterKey={JSON.stringify(filters)}

@@ -1,6 +1,5 @@
 import {formatPhone} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {
   Button,
   Card,
@@ -29,42 +28,40 @@ export function ProfileScreen() {
   const signOut = useConfirmedSignOut();
   return (
     <Screen>
-      <View className="w-full max-w-2xl gap-3 self-center">
-        <ProfileHeading />
-        <SectionTitle title={t('users.details')} />
-        <Card>
-          <AccountDetails
-            account={user}
-            more={[
-              {
-                label: t('common.roles.salesman'),
-                value: salesman?.phone && `${salesman.name}\n${formatPhone(salesman.phone)}`,
-              },
-            ]}
-          />
-          {user.role !== 'admin' && <Text variant="caption">{t('profile.locked')}</Text>}
-        </Card>
-        <SectionTitle title={t('shell.language')} />
-        <LanguageChips value={language} onChange={setLanguage} />
-        <SectionTitle title={t('shell.theme')} />
-        <FilterChips
-          wrap
-          label={t('shell.theme')}
-          options={themePreferences.map(value => ({value, label: t(`shell.themes.${value}`)}))}
-          value={theme}
-          onChange={setTheme}
+      <ProfileHeading />
+      <SectionTitle title={t('users.details')} />
+      <Card>
+        <AccountDetails
+          account={user}
+          more={[
+            {
+              label: t('common.roles.salesman'),
+              value: salesman?.phone && `${salesman.name}\n${formatPhone(salesman.phone)}`,
+            },
+          ]}
         />
-        <SectionTitle title={t('profile.notifications')} />
-        <PushPreferences />
-        <Button
-          variant="outline"
-          icon="logout"
-          className="mt-3"
-          label={t('auth.signOut.label')}
-          onPress={signOut}
-        />
-        <DeletionOffer {...deletion} />
-      </View>
+        {user.role !== 'admin' && <Text variant="caption">{t('profile.locked')}</Text>}
+      </Card>
+      <SectionTitle title={t('shell.language')} />
+      <LanguageChips value={language} onChange={setLanguage} />
+      <SectionTitle title={t('shell.theme')} />
+      <FilterChips
+        wrap
+        label={t('shell.theme')}
+        options={themePreferences.map(value => ({value, label: t(`shell.themes.${value}`)}))}
+        value={theme}
+        onChange={setTheme}
+      />
+      <SectionTitle title={t('profile.notifications')} />
+      <PushPreferences />
+      <Button
+        variant="outline"
+        icon="logout"
+        className="mt-3"
+        label={t('auth.signOut.label')}
+        onPress={signOut}
+      />
+      <DeletionOffer {...deletion} />
     </Screen>
   );
 }

@@ -16,7 +16,9 @@ export function RewardsScreen() {
   const navigation = useNavigation();
   const {role} = useUser();
   const account = useRead(pointsApi.account, {});
-  const [section, setSection] = useState<'rewards' | 'claims' | 'history'>('rewards');
+  const [section, setSection] = useState<'rewards' | 'claims' | 'history'>(
+    role === 'mechanic' ? 'claims' : 'rewards',
+  );
 
   const header = (
     <>
@@ -54,7 +56,7 @@ export function RewardsScreen() {
         />
       );
     case 'claims':
-      return <ClaimList {...frame} />;
+      return <ClaimList {...frame} onSeeRewards={() => setSection('rewards')} />;
     case 'history':
       return (
         <PointsHistory

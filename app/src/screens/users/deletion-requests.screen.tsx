@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {FilterChips, PagedList} from '../../components';
 import {usePaged} from '../../hooks/use-paged';
 import {deletionsApi} from '../../services/users.api';
-import {useWide} from '../../theme';
 import {DeletionRow} from './components/deletion-row';
 import {EraseSheet} from './components/erase-sheet';
 
@@ -13,12 +12,11 @@ export function DeletionRequestsScreen() {
   const [status, setStatus] = useState<DeletionStatus>('open');
   const [erasing, setErasing] = useState<ListedDeletion>();
   const requests = usePaged(deletionsApi.list, {status});
-  const columns = useWide() ? 2 : 1;
   return (
     <>
       <PagedList
         list={requests}
-        columns={columns}
+        wideColumns={2}
         keyOf={request => request.id}
         renderItem={request => (
           <DeletionRow request={request} onErase={() => setErasing(request)} />

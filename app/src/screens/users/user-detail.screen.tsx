@@ -1,7 +1,6 @@
 import type {User} from '@brakeline/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Card, QueryView, Screen, SectionTitle} from '../../components';
 import {AccountDetails} from '../../components/accounts/account-details';
 import {AccountHeading} from '../../components/accounts/account-heading';
@@ -20,7 +19,7 @@ function UserDetail({user}: {user: User}) {
   const {id, role, assignedSalesmanName, createdAt, approvedAt, erasedAt} = user;
   const isOther = useUser().id !== id;
   return (
-    <View className="w-full max-w-2xl gap-3 self-center">
+    <>
       <AccountHeading account={user} />
       <SectionTitle
         title={t('users.details')}
@@ -42,7 +41,7 @@ function UserDetail({user}: {user: User}) {
       {!!approvedAt && <UserLinks user={user} />}
       {isOther && !erasedAt && <StatusAction user={user} />}
       {editing && <UserSheet user={user} onClose={() => setEditing(false)} />}
-    </View>
+    </>
   );
 }
 

@@ -17,7 +17,6 @@ import {accountName, standingStatus} from '../../components/accounts/standing';
 import {usePaged} from '../../hooks/use-paged';
 import {useRegionFilter} from '../../hooks/use-region-filter';
 import {usersApi} from '../../services/users.api';
-import {useWide} from '../../theme';
 import {StatusFilter} from './components/status-filter';
 import {UserSheet} from './components/user-sheet';
 
@@ -54,13 +53,12 @@ export function UsersScreen() {
   const users = usePaged(usersApi.list, query);
   const narrow = (by: UserFilters) => setFilters({...filters, ...by});
   const regionFilter = useRegionFilter(filters.regionId, regionId => narrow({regionId}));
-  const columns = useWide() ? 2 : 1;
 
   return (
     <>
       <PagedList
         list={users}
-        columns={columns}
+        wideColumns={2}
         keyOf={user => user.id}
         renderItem={user => <UserRow user={user} />}
         toolbar={

@@ -7,7 +7,6 @@ import {AccountDetails} from '../../../components/accounts/account-details';
 import {usePaged} from '../../../hooks/use-paged';
 import {useWrite} from '../../../hooks/use-write';
 import {usersApi} from '../../../services/users.api';
-import {useWide} from '../../../theme';
 import {formatDay} from '../../../utils/dates';
 
 function ApplicantRow({applicant}: {applicant: Applicant}) {
@@ -39,11 +38,10 @@ function ApplicantRow({applicant}: {applicant: Applicant}) {
 export function AccountApprovals() {
   const {t} = useTranslation();
   const applicants = usePaged(usersApi.awaiting, {});
-  const columns = useWide() ? 2 : 1;
   return (
     <PagedList
       list={applicants}
-      columns={columns}
+      wideColumns={2}
       keyOf={applicant => applicant.id}
       renderItem={applicant => <ApplicantRow applicant={applicant} />}
       empty={{

@@ -27,6 +27,7 @@ export function ClaimApprovals() {
   return (
     <PagedList
       list={claims}
+      wideColumns={2}
       keyOf={claim => claim.id}
       filterKey={`${queue} ${q}`}
       searching={showsAll && !!q}

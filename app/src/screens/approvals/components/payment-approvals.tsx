@@ -17,6 +17,7 @@ export function PaymentApprovals() {
   return (
     <PagedList
       list={payments}
+      wideColumns={2}
       keyOf={({id}) => id}
       renderItem={payment => (
         <PaymentRow payment={payment} status={undefined} onPress={() => open(payment.id)}>

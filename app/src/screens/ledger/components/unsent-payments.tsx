@@ -6,7 +6,7 @@ import {paymentName} from '../../../components/payments/payment-row';
 import {useUnsent} from '../../../hooks/use-outbox';
 import {formatDay} from '../../../utils/dates';
 
-export function UnsentPayments({retailerId, arrived}: {retailerId: string; arrived?: Payment[]}) {
+export function UnsentPayments({retailerId, arrived}: {retailerId: string; arrived: Payment[]}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return useUnsent('payment', arrived)

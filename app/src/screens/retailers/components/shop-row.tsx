@@ -11,7 +11,7 @@ export function ShopRow({shop}: {shop: Shop}) {
   const {id, shopName, balance, overdue, statusReason} = shop;
 
   function duesStatus(): Status | undefined {
-    if (balance < 0) return {label: t('retailers.advance'), tone: 'success'};
+    if (balance < 0) return {label: t('ledger.types.advance'), tone: 'success'};
     if (balance === 0) return {label: t('retailers.noDues'), tone: 'success'};
     if (overdue === 0) return undefined;
     return {label: t('ledger.overdue', {amount: formatRupees(overdue)}), tone: 'danger'};

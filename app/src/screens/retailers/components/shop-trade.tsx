@@ -1,15 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Grid, Row} from '../../../components';
+import {Button, Row} from '../../../components';
 import {CallButton} from '../../../components/accounts/call-button';
-import {DuesCard} from '../../../components/ledger/dues-card';
+import {BalanceCard} from '../../../components/ledger/dues-card';
 import {usePaged} from '../../../hooks/use-paged';
 import type {Shop} from '../../../hooks/use-shops';
 import {useTradeLinks} from '../../../hooks/use-trade-links';
 import {ledgerApi} from '../../../services/ledger.api';
-
-const UNKNOWN_AGEING = {notDue: 0, days1To30: 0, days31To60: 0, days61To90: 0, over90: 0};
 
 export function ShopTrade({shop}: {shop: Shop}) {
   const {t} = useTranslation();
@@ -19,14 +17,10 @@ export function ShopTrade({shop}: {shop: Shop}) {
   const ledger = usePaged(ledgerApi.list, {retailerId}).firstPage;
   // Offline, the device may have no copy of the ledger, or one older than the list of shops.
   const ageing =
-    ledger?.balance === balance && ledger.overdue === overdue ? ledger.ageing : UNKNOWN_AGEING;
+    ledger?.balance === balance && ledger.overdue === overdue ? ledger.ageing : undefined;
   return (
     <>
-      <DuesCard
-        label={t(balance < 0 ? 'retailers.advance' : 'retailers.outstanding')}
-        amount={Math.abs(balance)}
-        dues={{overdue, ageing}}
-      />
+      <BalanceCard dues={{balance, overdue, ageing}} />
       {status === 'active' && (
         <Button
           icon="cart-plus"
@@ -44,11 +38,9 @@ export function ShopTrade({shop}: {shop: Shop}) {
           onPress={() => navigation.navigate('RetailerLedger', {retailerId, pay: true})}
         />
       </View>
-      <Grid columns={1} wideColumns={3}>
-        {links.map(link => (
-          <Row key={link.title} {...link} />
-        ))}
-      </Grid>
+      {links.map(link => (
+        <Row key={link.title} {...link} />
+      ))}
     </>
   );
 }

@@ -7,7 +7,7 @@ import {claimsApi} from '../../../services/rewards.api';
 import {together} from '../../../utils/paged';
 import type {UnderBalance} from './under-balance';
 
-export function ClaimList({header, account}: UnderBalance) {
+export function ClaimList({header, account, onSeeRewards}: UnderBalance & {onSeeRewards(): void}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const claims = usePaged(claimsApi.list, {});
@@ -20,6 +20,7 @@ export function ClaimList({header, account}: UnderBalance) {
         icon: 'clipboard-text-outline',
         title: t('claims.none'),
         message: t('claims.noneHint'),
+        action: {label: t('rewards.see'), onPress: onSeeRewards},
       }}
       renderItem={claim => (
         <ClaimRow

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {PagedList} from '../../../components';
 import {usePaged} from '../../../hooks/use-paged';
 import {incentivesApi} from '../../../services/rewards.api';
-import {useWide} from '../../../theme';
 import {together} from '../../../utils/paged';
 import {IncentiveCard} from './incentive-card';
 import {RedeemSheet} from './redeem-sheet';
@@ -17,7 +16,6 @@ interface IncentiveGridProps extends UnderBalance {
 
 export function IncentiveGrid({header, account, balance, onRedeemed}: IncentiveGridProps) {
   const {t} = useTranslation();
-  const columns = useWide() ? 4 : 2;
   const incentives = usePaged(incentivesApi.list, {});
   const [chosen, setChosen] = useState<Incentive>();
   return (
@@ -25,7 +23,8 @@ export function IncentiveGrid({header, account, balance, onRedeemed}: IncentiveG
       <PagedList
         list={{...incentives, ...together(incentives, account)}}
         header={header}
-        columns={columns}
+        columns={2}
+        wideColumns={4}
         keyOf={incentive => incentive.id}
         empty={{icon: 'gift-outline', title: t('rewards.none'), message: t('rewards.noneHint')}}
         renderItem={incentive => (
