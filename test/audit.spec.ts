@@ -1,11 +1,11 @@
-import {checkScreen, expect, press, test} from './support/index.ts';
+import {checkScreen, choose, expect, LONG_SHOP_NAME, press, screen, test} from './support/index.ts';
 
 test('the audit trail tells changes in plain words, by record and by admin', async ({
   company,
   openAs,
 }) => {
   const retailer = await company.addRetailer({
-    shopName: 'Shree Ganesh Automobiles and Spare Parts Centre',
+    shopName: LONG_SHOP_NAME,
   });
   const part = await company.addPart({partNumber: 'DP-1042', unitPrice: '640.50', mrp: '890'});
   const order = await company.addOrder(retailer, {part, qty: 200, status: 'confirmed'});
@@ -18,7 +18,7 @@ test('the audit trail tells changes in plain words, by record and by admin', asy
   await company.admin.patch(`/users/${retailer.id}`, {phone: '97123 45678'});
 
   const page = await openAs(company.admin, {path: 'audit'});
-  const trail = page.getByRole('main');
+  const trail = screen(page);
   const sheet = page.getByRole('dialog');
   await expect(trail).toContainText('Credit note');
   await expect(trail).toContainText('Phone');
@@ -35,12 +35,12 @@ test('the audit trail tells changes in plain words, by record and by admin', asy
 
   await press(page, 'DP-1042');
   await sheet.getByRole('searchbox').fill(String(order.number));
-  await sheet.getByRole('radio', {name: /Order/}).click();
+  await choose(sheet, /Order/);
   await expect(trail).toContainText('Confirmed');
   await expect(trail).toContainText('₹1,28,100');
 
   await press(page, 'Any admin');
-  await sheet.getByRole('radio', {name: /Kavita Rao/}).click();
+  await choose(sheet, /Kavita Rao/);
   await expect(trail).toContainText('No changes found');
   await checkScreen(page, 'audit-empty');
   await press(page, String(order.number));

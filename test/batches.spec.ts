@@ -1,9 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {addBatch, scan} from '../server/test/support/packs.ts';
 import {readLabel} from '../server/test/support/read-label.ts';
-import {checkScreen, expect, press, screenTitle, test} from './support/index.ts';
-
-const choose = (page, name) => page.getByRole('radio', {name}).click();
+import {checkScreen, choose, expect, press, screenTitle, test} from './support/index.ts';
 
 /** The file opens in a tab of its own. */
 async function download(page) {

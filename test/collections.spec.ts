@@ -1,9 +1,22 @@
 import {dayFromToday} from '../server/test/support/company.ts';
 import {lateBy} from '../server/test/support/ledger.ts';
-import {checkScreen, expect, pickDay, press, test} from './support/index.ts';
-import {balanceOf, row, submit, type} from './support/ledger.ts';
+import {
+  checkScreen,
+  choose,
+  expect,
+  field,
+  LONG_SHOP_NAME,
+  pick,
+  pickDay,
+  press,
+  row,
+  sheet,
+  submit,
+  test,
+} from './support/index.ts';
+import {balanceOf} from './support/ledger.ts';
 
-const shopName = 'Shree Ganesh Automobiles and Spare Parts Centre';
+const shopName = LONG_SHOP_NAME;
 
 /** Rows are recycled, so their order shows only in where they are drawn. */
 async function isAbove(page, upper, lower) {
@@ -49,7 +62,7 @@ test('a salesman reminds a shop, notes a promise offline and collects', async ({
   await press(shared, 'Close');
 
   await press(page, `Add note for ${shopName}`);
-  await type(page, 'Note', 'Cash will be ready by evening');
+  await field(page, 'Note').fill('Cash will be ready by evening');
   await pickDay(page, 'Next contact', dayFromToday());
   await checkScreen(page, 'add-note');
   await submit(page);
@@ -68,7 +81,64 @@ test('a salesman reminds a shop, notes a promise offline and collects', async ({
   await expect(page.getByText(`· ${salesman.name}`)).toBeVisible();
   await checkScreen(page, 'collection-notes');
   await press(page, 'Record payment');
-  await type(page, 'Amount', '4200');
+  await field(page, 'Amount').fill('4200');
   await submit(page);
   await expect(row(page, 'Cash')).toContainText(/₹4,200.*Pending/);
+});
+
+test('without signal a salesman collects from a shop whose ledger he never opened', async ({
+  company,
+  openAs,
+}) => {
+  const shop = await company.addRetailer({shopName});
+  await company.addBill(shop, '4200', lateBy(45));
+  const page = await openAs(shop.salesman);
+  await row(page, shopName).waitFor();
+
+  await page.context().setOffline(true);
+  await row(page, shopName).click();
+  await press(page, 'Record payment');
+  await expect(sheet(page)).toContainText(shopName);
+  await field(page, 'Amount').fill('3000');
+  await submit(page);
+  await expect(row(page, 'Cash')).toContainText(/₹3,000.*Queued/);
+  await expect(balanceOf(page)).toHaveText('₹4,200');
+  await checkScreen(page, 'ledger-never-opened');
+
+  await page.context().setOffline(false);
+  await expect(row(page, 'Cash')).toContainText('Pending');
+  expect(await shop.all('/payments')).toMatchObject([{amount: '3000.00'}]);
+});
+
+test('the office narrows dues by lateness and region, and payments by day and shop', async ({
+  company,
+  openAs,
+}) => {
+  const north = await company.addRegion({name: 'North'});
+  const slow = await company.addRetailer({shopName: 'Highway Motors'});
+  const prompt = await company.addRetailer({shopName: 'Awadh Spares', regionId: north.id});
+  await company.addBill(slow, '9000', lateBy(70));
+  await company.addBill(prompt, '5000', lateBy(5));
+  await company.addPayment(slow, '1000', {paidOn: dayFromToday(-10)});
+  await company.addPayment(prompt, '2000');
+  const page = await openAs(company.admin, {path: 'dues'});
+  const lists = (...shops) =>
+    expect(row(page, /Highway|Awadh/)).toHaveText(shops.map(shop => new RegExp(shop.shopName)));
+
+  await lists(slow, prompt);
+  await choose(page, 'Over 60 days');
+  await lists(slow);
+  await choose(page, 'Overdue');
+  await pick(page, 'All regions', 'North');
+  await lists(prompt);
+  await expect(balanceOf(page)).toHaveText('₹3,000');
+
+  await page.goto('payments');
+  await page.getByRole('searchbox').fill('highway');
+  await lists(slow);
+  await press(page, 'Clear search');
+  await pick(page, 'Any time', 'Last 7 days');
+  await lists(prompt);
+  await pick(page, 'All regions', 'Central');
+  await expect(page.getByText('No payments here')).toBeVisible();
 });

@@ -1,9 +1,18 @@
 import {addRetailerAtRate, deliver} from '../server/test/support/commission.ts';
 import {dayFromToday} from '../server/test/support/company.ts';
 import {addBatch, scan} from '../server/test/support/packs.ts';
-import {checkScreen, expect, openTab, pickDay, press, tab, test} from './support/index.ts';
-
-const SHOP = 'Shree Ganesh Automobiles and Spare Parts Centre';
+import {
+  checkScreen,
+  choose,
+  expect,
+  LONG_SHOP_NAME,
+  openTab,
+  pickDay,
+  press,
+  sheet,
+  tab,
+  test,
+} from './support/index.ts';
 
 async function tradeIn(company, {id: regionId}, shopName, partNumber, value) {
   const retailer = await addRetailerAtRate(company, 2, {regionId, shopName});
@@ -30,12 +39,18 @@ test('each total and need opens its list with the same region and dates', async 
   await checkScreen(page, 'dashboard-empty');
 
   await tradeIn(company, company.region, 'Highway Motors', 'BS-2210', 20_000);
-  await tradeIn(company, await company.addRegion({name: 'North'}), SHOP, 'DP-1042', 42_000);
+  await tradeIn(
+    company,
+    await company.addRegion({name: 'North'}),
+    LONG_SHOP_NAME,
+    'DP-1042',
+    42_000,
+  );
   await page.reload();
   await expect(card(/^Orders/)).toContainText('₹63,400');
   await checkScreen(page, 'dashboard');
   await press(page, 'All regions');
-  await page.getByRole('radio', {name: 'North'}).click();
+  await choose(page, 'North');
 
   for (const [opener, inItsList] of [
     [/^Orders ₹42,700/, '₹42,000'],
@@ -44,7 +59,7 @@ test('each total and need opens its list with the same region and dates', async 
     [/^Commission ₹840/, '2% of ₹42,000'],
     [/^1 order to confirm/, '₹700'],
     [/^One code, 2 mechanics/, 'DP-1042'],
-    [/^₹31,500 over 60 days late/, SHOP],
+    [/^₹31,500 over 60 days late/, LONG_SHOP_NAME],
     [/2 orders ₹42,700/, '₹42,000'],
   ]) {
     await card(opener).click();
@@ -57,12 +72,12 @@ test('each total and need opens its list with the same region and dates', async 
   await checkScreen(page, 'dashboard-rankings');
 
   await press(page, 'This month');
-  await page.getByRole('radio', {name: 'Last month'}).click();
+  await choose(page, 'Last month');
   await card(/^Commission ₹0/).click();
   await expect(shown('No commission here')).toBeVisible();
   await press(page, 'Back');
   await press(page, 'Last month');
-  await pickDay(page.getByRole('dialog'), 'To', dayFromToday());
+  await pickDay(sheet(page), 'To', dayFromToday());
   await press(page, 'Apply');
   await expect(card(/^Orders/)).toContainText('₹42,700');
 });
@@ -71,7 +86,7 @@ test('Approvals opens on the first kind that waits, and its badge counts down', 
   company,
   openAs,
 }) => {
-  const retailer = await company.addRetailer({shopName: SHOP});
+  const retailer = await company.addRetailer({shopName: LONG_SHOP_NAME});
   await retailer.post('/payments', {amount: '4000', mode: 'cash'});
   const mechanic = await company.addUser('mechanic');
   await mechanic.post('/claims', {

@@ -1,22 +1,32 @@
-import {dayFromToday, picture} from '../server/test/support/company.ts';
+import {dayFromToday} from '../server/test/support/company.ts';
 import {lateBy} from '../server/test/support/ledger.ts';
 import {
+  addPhoto,
   checkScreen,
+  choose,
   expect,
+  field,
+  LONG_SHOP_NAME,
   openTab,
+  pick,
   pickDay,
   press,
   restartOffline,
+  row,
+  screen,
+  screenTitle,
+  sheet,
+  submit,
   test,
 } from './support/index.ts';
-import {balanceOf, choose, row, submit, type} from './support/ledger.ts';
+import {balanceOf} from './support/ledger.ts';
 
-const shopName = 'Shree Ganesh Automobiles and Spare Parts Centre';
+const shopName = LONG_SHOP_NAME;
 
 async function openPaymentApprovals({company, openAs}) {
   const page = await openAs(company.admin);
   await openTab(page, 'Approvals');
-  await page.getByRole('radio', {name: /^Payments/}).click();
+  await choose(page, /^Payments/);
   return page;
 }
 
@@ -31,12 +41,12 @@ test('a payment is pending until an admin verifies it, and only then lowers the 
   await company.addBill(retailer, '10000');
 
   await press(page, 'Record payment');
-  await type(page, 'Amount', '13,75');
+  await field(page, 'Amount').fill('13,75');
   await press(page, 'Save');
   await expect(page.getByText('The comma is unclear')).toBeVisible();
-  await type(page, 'Amount', '4,000');
-  await page.getByRole('radio', {name: 'Bank transfer'}).click();
-  await type(page, 'Reference', 'N220871');
+  await field(page, 'Amount').fill('4,000');
+  await choose(page, 'Bank transfer');
+  await field(page, 'Reference (UTR)').fill('N220871');
   await checkScreen(page, 'record-payment');
   await submit(page);
   await expect(row(page, 'Bank transfer N220871')).toContainText('Pending');
@@ -50,8 +60,11 @@ test('a payment is pending until an admin verifies it, and only then lowers the 
   const office = await openPaymentApprovals({company, openAs});
   await expect(office.getByText('Likely repeat')).toHaveCount(1);
   await checkScreen(office, 'payment-approvals');
+  await press(office, 'See it');
+  await expect(screen(office)).toContainText(/Paid byBank transfer N220871/);
+  await press(office, 'Back');
   await office.getByRole('button', {name: 'Reject'}).first().click();
-  await type(office, 'Reason', 'Recorded twice');
+  await field(office, 'Reason').fill('Recorded twice');
   await submit(office, 'Reject');
   await expect(office.getByText('Likely repeat')).toBeHidden();
   await press(office, 'Approve');
@@ -76,18 +89,16 @@ test('a payment against a bill waits offline with its receipt, and arrives once'
   await checkScreen(page, 'bill');
 
   await page.context().setOffline(true);
-  await press(page.getByRole('dialog'), 'Record payment');
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', {name: 'Gallery'}).click();
-  await (
-    await chooser
-  ).setFiles({name: 'receipt.jpg', mimeType: 'image/jpeg', buffer: await picture()});
+  await press(sheet(page), 'Record payment');
+  await addPhoto(page);
   await page.getByRole('button', {name: /^Remove/}).waitFor();
   await submit(page);
   await restartOffline(page);
   await expect(row(page, 'Cash')).toContainText(/₹4,000.*Queued/);
   await expect(balanceOf(page)).toHaveText('₹10,000');
   await checkScreen(page, 'ledger-offline');
+  await press(screen(page), 'Retry');
+  await expect(page.getByRole('status')).toContainText(/No connection.*Retry/);
   expect(await retailer.all('/payments')).toEqual([]);
 
   await page.context().setOffline(false);
@@ -97,11 +108,11 @@ test('a payment against a bill waits offline with its receipt, and arrives once'
 
   const office = await openAs(company.admin, {path: `payments/${payments[0].id}`});
   await press(office, 'View Receipt');
-  await expect(office.getByRole('dialog').locator('img')).toHaveJSProperty('naturalWidth', 64);
+  await expect(sheet(office).locator('img')).toHaveJSProperty('naturalWidth', 64);
   await press(office, 'Close');
   await checkScreen(office, 'payment');
   await press(office, 'Approve');
-  await expect(office.getByRole('main').getByText('Verified', {exact: true})).toBeVisible();
+  await expect(screen(office).getByText('Verified', {exact: true})).toBeVisible();
 
   await press(page, 'Open bills');
   await expect(row(page, 'days late')).toContainText(/0902.*₹6,000.*40 days late/);
@@ -114,34 +125,37 @@ test('the office enters an opening due, a charge and a post-dated cheque, and me
   openAs,
 }) => {
   const retailer = await company.addRetailer({shopName});
-  const page = await openAs(company.admin, {path: `retailers/${retailer.id}/ledger`, wide: true});
+  const page = await openAs(company.admin, {path: `retailers/${retailer.id}/ledger`});
   async function add(entry, typed, beforeSaving) {
     await press(page, 'Add entry');
-    await row(page.getByRole('dialog'), entry).click();
-    for (const [label, text] of Object.entries(typed)) await type(page, label, text);
+    await row(sheet(page), entry).click();
+    for (const [label, text] of Object.entries(typed)) await field(page, label).fill(text);
     await beforeSaving?.();
     await submit(page);
   }
 
+  await press(page, 'Add entry');
+  await checkScreen(page, 'add-entry');
+  await press(page, 'Close');
   await add('Opening due', {'Bill number': 'OLD/17', Amount: '1,84,000'}, () =>
     checkScreen(page, 'opening-due'),
   );
   await row(page, 'OLD/17').click();
   await press(page, 'Reverse');
-  await type(page, 'Reason', 'One zero too many');
+  await field(page, 'Reason').fill('One zero too many');
   await checkScreen(page, 'reversal');
   await submit(page, 'Reverse');
   await expect(balanceOf(page)).toHaveText('₹0');
 
   await add('Opening due', {'Bill number': 'OLD/17', Amount: '18,400'});
-  await add('Charge', {Amount: '350', Reason: 'Freight'});
+  await add('Charge', {Amount: '350', Reason: 'Freight'}, () => checkScreen(page, 'charge'));
   await add('Credit note', {Amount: '400', Reason: 'Rate difference'}, () =>
-    choose(page, 'Against bill', 'OLD/17'),
+    pick(page, 'Against bill', 'OLD/17'),
   );
   await press(page, 'Record payment');
-  await type(page, 'Amount', '18000');
-  await page.getByRole('radio', {name: 'Cheque'}).click();
-  await type(page, 'Cheque number', '118203');
+  await field(page, 'Amount').fill('18000');
+  await choose(page, 'Cheque');
+  await field(page, 'Cheque number').fill('118203');
   await pickDay(page, 'Date on the cheque', dayFromToday(9));
   await submit(page);
   await expect(row(page, 'Cheque 118203')).toContainText('Post-dated');
@@ -154,7 +168,26 @@ test('the office enters an opening due, a charge and a post-dated cheque, and me
 
   await page.goto('payments?status=verified');
   await expect(page.getByText('No payments here')).toBeVisible();
-  await page.getByRole('radio', {name: 'Pending'}).click();
+  await choose(page, 'Pending');
   await expect(row(page, shopName)).toContainText('₹18,000');
   await checkScreen(page, 'payments');
+});
+
+test('a bill leads to its PDF and to its order', async ({company, openAs}) => {
+  const retailer = await company.addRetailer();
+  const order = await company.addOrder(retailer, {status: 'confirmed'});
+  const pdf = '%PDF-1.7\n%%EOF';
+  const {url: fileUrl} = await company.admin.upload('/media', pdf);
+  await company.addBill(retailer, '590', {billNo: 'BL/0931', orderId: order.id, fileUrl});
+  const page = await openAs(retailer, {path: 'ledger'});
+  await row(page, 'BL/0931').click();
+  await checkScreen(page, 'bill-of-order');
+
+  const opening = page.context().waitForEvent('request', request => request.isNavigationRequest());
+  await press(page, 'Open PDF');
+  const file = await fetch((await opening).url());
+  expect(await file.text()).toBe(pdf);
+
+  await press(page, `Order ${order.number}`);
+  await expect(screenTitle(page)).toHaveText(`Order ${order.number}`);
 });

@@ -2,8 +2,21 @@ import {readFile} from 'node:fs/promises';
 import {dayFromToday} from '../server/test/support/company.ts';
 import {lateBy, textOfPdf} from '../server/test/support/ledger.ts';
 import {addRule} from '../server/test/support/rewards.ts';
-import {checkScreen, expect, openTab, pickDay, press, test} from './support/index.ts';
-import {balanceOf, choose, row, submit, type} from './support/ledger.ts';
+import {
+  checkScreen,
+  choose,
+  expect,
+  field,
+  openTab,
+  pick,
+  pickDay,
+  press,
+  row,
+  screen,
+  submit,
+  test,
+} from './support/index.ts';
+import {balanceOf} from './support/ledger.ts';
 
 const shopName = 'जय भवानी ऑटो पार्ट्स';
 
@@ -28,12 +41,12 @@ test('after a part payment, a bounced cheque and a return, every figure agrees',
 
   await test.step('cash and a cheque arrive at the office', async () => {
     await press(office, 'Record payment');
-    await type(office, 'Amount', '3000');
+    await field(office, 'Amount').fill('3000');
     await submit(office);
     await press(office, 'Record payment');
-    await type(office, 'Amount', '4000');
-    await office.getByRole('radio', {name: 'Cheque'}).click();
-    await type(office, 'Cheque number', '004512');
+    await field(office, 'Amount').fill('4000');
+    await choose(office, 'Cheque');
+    await field(office, 'Cheque number').fill('004512');
     await submit(office);
     await expect(balanceOf(office)).toHaveText('₹4,800');
   });
@@ -41,11 +54,11 @@ test('after a part payment, a bounced cheque and a return, every figure agrees',
   await test.step('the cheque bounces', async () => {
     await row(office, 'Cheque 004512').click();
     await press(office, 'Mark as bounced');
-    await type(office, 'Reason', 'Funds insufficient');
-    await type(office, 'Bounce charge', '500');
+    await field(office, 'Reason').fill('Funds insufficient');
+    await field(office, 'Bounce charge').fill('500');
     await checkScreen(office, 'bounce');
     await submit(office, 'Mark as bounced');
-    await expect(office.getByRole('main').getByText('Bounced', {exact: true})).toBeVisible();
+    await expect(screen(office).getByText('Bounced', {exact: true})).toBeVisible();
     await press(office, 'Back');
     await expect(balanceOf(office)).toHaveText('₹9,300');
   });
@@ -53,14 +66,14 @@ test('after a part payment, a bounced cheque and a return, every figure agrees',
   await test.step('two sets come back', async () => {
     await press(office, 'Add entry');
     await row(office, 'Return of goods').click();
-    await choose(office, 'Delivered order', `Order ${order.number}`);
-    await type(office, 'Goods returned', '11000');
-    await type(office, 'Amount', '1180');
-    await type(office, 'Reason', 'Two sets damaged');
+    await pick(office, 'Delivered order', `Order ${order.number}`);
+    await field(office, 'Goods returned, before GST').fill('11000');
+    await field(office, 'Amount').fill('1180');
+    await field(office, 'Reason').fill('Two sets damaged');
     await press(office, 'Save');
     await expect(office.getByText('At most ₹10,000 of this order')).toBeVisible();
     await checkScreen(office, 'return');
-    await type(office, 'Goods returned', '1000');
+    await field(office, 'Goods returned, before GST').fill('1000');
     await submit(office);
     await expect(balanceOf(office)).toHaveText('₹8,120');
   });

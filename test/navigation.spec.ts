@@ -1,9 +1,11 @@
 import {
   checkScreen,
+  choose,
   expect,
   openOutbox,
   press,
   restartOffline,
+  screen,
   screenTitle,
   test,
 } from './support/index.ts';
@@ -14,8 +16,8 @@ test('language and theme apply at once and outlive a restart', async ({company, 
   const page = await openAs(await company.addUser('mechanic'), {path: 'profile'});
   await checkScreen(page, 'profile');
 
-  await page.getByRole('radio', {name: 'Dark'}).click();
-  await page.getByRole('radio', {name: 'हिन्दी'}).click();
+  await choose(page, 'Dark');
+  await choose(page, 'हिन्दी');
   await expect(screenTitle(page)).toHaveText('प्रोफ़ाइल');
   await checkScreen(page, 'profile-dark');
 
@@ -23,7 +25,7 @@ test('language and theme apply at once and outlive a restart', async ({company, 
   await expect(page).toHaveTitle('प्रोफ़ाइल · Brakeline');
   await expect(page.getByRole('button', {name: 'आउटबॉक्स: ऑफ़लाइन'})).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('lang', 'hi');
-  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(15, 23, 42)');
+  await expect(screen(page)).toHaveCSS('background-color', 'rgb(15, 23, 42)');
 });
 
 test("each role's tabs fit a small phone in both languages", async ({company, openAs}) => {

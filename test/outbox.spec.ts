@@ -1,11 +1,19 @@
 import {atOnce} from '../server/test/support/client.ts';
 import {dayFromToday} from '../server/test/support/company.ts';
 import {addBatch, scan} from '../server/test/support/packs.ts';
-import {checkScreen, expect, openOutbox, openTab, pickDay, press, test} from './support/index.ts';
+import {
+  checkScreen,
+  expect,
+  openOutbox,
+  openTab,
+  pickDay,
+  press,
+  screen,
+  sheet,
+  test,
+} from './support/index.ts';
 import {typeCode} from './support/scanning.ts';
 
-const screen = page => page.getByRole('main');
-const dialog = page => page.getByRole('dialog');
 const header = page => page.getByRole('button', {name: /^Outbox:/});
 
 test('a payment dated by a wrong clock is refused, corrected and sent once', async ({
@@ -18,15 +26,16 @@ test('a payment dated by a wrong clock is refused, corrected and sent once', asy
   await page.context().setOffline(true);
   await page.clock.setSystemTime(Date.now() + 3 * 86_400_000);
   await press(page, 'Record payment');
-  await dialog(page).getByLabel('Amount').fill('4,000');
-  await press(dialog(page), 'Save');
+  await sheet(page).getByLabel('Amount').fill('4,000');
+  await addPhoto(page);
+  await press(sheet(page), 'Save');
   await expect(header(page)).toHaveAccessibleName('Outbox: Offline, 1 queued');
 
   await press(page, 'Profile');
   await press(page, 'Sign out');
-  await expect(dialog(page)).toContainText('1 item in your outbox has not been sent');
+  await expect(sheet(page)).toContainText('1 item in your outbox has not been sent');
   await checkScreen(page, 'sign-out-queued');
-  await press(dialog(page), 'Cancel');
+  await press(sheet(page), 'Cancel');
 
   await openOutbox(page);
   await expect(screen(page)).toContainText(/Waiting to send.*₹4,000Queued/);
@@ -38,15 +47,16 @@ test('a payment dated by a wrong clock is refused, corrected and sent once', asy
   await checkScreen(page, 'outbox-refused');
 
   await press(page, 'Fix and resend');
-  await press(dialog(page), 'Send again');
-  await expect(dialog(page).getByRole('alert')).toContainText('Only a cheque');
-  await pickDay(dialog(page), 'Paid on', dayFromToday());
+  await press(sheet(page), 'Send again');
+  await expect(sheet(page).getByRole('alert')).toContainText('Only a cheque');
+  await pickDay(sheet(page), 'Paid on', dayFromToday());
   await checkScreen(page, 'outbox-fix-payment');
-  await press(dialog(page), 'Send again');
+  await press(sheet(page), 'Remove Photo 1');
+  await press(sheet(page), 'Send again');
 
   await expect(page.getByText('Nothing is waiting')).toBeVisible();
   expect(await retailer.all('/payments')).toMatchObject([
-    {amount: '4000.00', paidOn: dayFromToday()},
+    {amount: '4000.00', paidOn: dayFromToday(), receiptUrl: null},
   ]);
   await checkScreen(page, 'outbox-empty');
 });
@@ -72,17 +82,17 @@ test('a queued order shows its old and new prices, and is discarded only after a
   await company.admin.patch(`/products/${withdrawn.id}`, {active: false});
   await page.context().setOffline(false);
   await press(page, 'Review changes');
-  await expect(dialog(page)).toContainText(/DP-1042.*Old price₹500New price₹550/);
-  await expect(dialog(page)).toContainText(/BS-2210.*No longer sold/);
-  await expect(dialog(page)).toContainText(/Old total₹1,315New total, before GST₹550/);
+  await expect(sheet(page)).toContainText(/DP-1042.*Old price₹500New price₹550/);
+  await expect(sheet(page)).toContainText(/BS-2210.*No longer sold/);
+  await expect(sheet(page)).toContainText(/Old total₹1,315New total, before GST₹550/);
   await checkScreen(page, 'outbox-price-changes');
-  await press(dialog(page), 'Cancel');
+  await press(sheet(page), 'Cancel');
 
   await press(page, 'Discard');
-  await press(dialog(page), 'Cancel');
+  await press(sheet(page), 'Cancel');
   await expect(header(page)).toHaveAccessibleName('Outbox: Online, 1 to check');
   await press(page, 'Discard');
-  await press(dialog(page), 'Discard');
+  await press(sheet(page), 'Discard');
   await expect(page.getByText('Nothing is waiting')).toBeVisible();
   expect(await retailer.all('/orders')).toEqual([]);
 });
@@ -98,7 +108,7 @@ test('queued scans say what they came to, and those over the limit wait for tomo
   await page.context().setOffline(true);
   for (const code of codes) {
     await typeCode(page, code);
-    await expect(dialog(page)).toBeHidden();
+    await expect(sheet(page)).toBeHidden();
     await expect(screen(page)).toContainText('Queued offline');
   }
   await openOutbox(page);

@@ -1,14 +1,12 @@
 import {deliver} from '../server/test/support/commission.ts';
-import {checkScreen, expect, press, test} from './support/index.ts';
-
-const SHOP = 'Shree Ganesh Automobiles and Spare Parts Centre';
+import {checkScreen, choose, expect, LONG_SHOP_NAME, press, test} from './support/index.ts';
 
 test("a salesman's Performance follows the admin's target, rate and payout", async ({
   company,
   openAs,
 }) => {
   const salesman = await company.addUser('salesman', {name: 'Imran Shaikh'});
-  const retailer = await company.addRetailer({salesman, shopName: SHOP});
+  const retailer = await company.addRetailer({salesman, shopName: LONG_SHOP_NAME});
   const phone = await openAs(salesman, {path: 'performance'});
   await expect(phone.getByText('No target')).toBeVisible();
   await checkScreen(phone, 'performance-empty');
@@ -70,7 +68,7 @@ test("a salesman's Performance follows the admin's target, rate and payout", asy
   await expect(sheet).toContainText('Mark ₹150 as paid?');
   await press(sheet, 'Mark paid');
   await press(desk, 'All salesmen');
-  await sheet.getByRole('radio', {name: /Imran Shaikh/}).click();
+  await choose(sheet, /Imran Shaikh/);
   await expect(desk.getByText('₹1,290')).toBeVisible();
   await checkScreen(desk, 'commission');
   await press(desk, 'Mark all paid');

@@ -1,13 +1,23 @@
 import {onboard} from '../server/test/support/accounts.ts';
-import {picture} from '../server/test/support/company.ts';
-import {field, shown} from './support/accounts.ts';
-import {askForCode, checkScreen, expect, press, test} from './support/index.ts';
+import {
+  addPhoto,
+  askForCode,
+  checkScreen,
+  choose,
+  expect,
+  field,
+  LONG_SHOP_NAME,
+  press,
+  sheet,
+  shown,
+  test,
+} from './support/index.ts';
 
 test('a retailer edits the profile and asks for deletion, and an admin completes it', async ({
   company,
   openAs,
 }) => {
-  const shopName = 'Shree Ganesh Automobiles and Spare Parts Centre';
+  const shopName = LONG_SHOP_NAME;
   const retailer = await company.addRetailer({shopName, address: '31 Station Road, Sangli'});
   await company.addBill(retailer, '6000');
   const page = await openAs(retailer, {path: 'profile'});
@@ -15,8 +25,7 @@ test('a retailer edits the profile and asks for deletion, and an admin completes
 
   await press(page, 'Edit profile');
   await field(page, 'Name').fill('Sanjay Agarwal');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Gallery')]);
-  await chooser.setFiles({name: 'me.jpg', mimeType: 'image/jpeg', buffer: await picture()});
+  await addPhoto(page);
   await expect(shown(page, 'Photo 1')).toBeVisible();
   await checkScreen(page, 'profile-edit');
   await press(page, 'Save');
@@ -30,7 +39,7 @@ test('a retailer edits the profile and asks for deletion, and an admin completes
   });
 
   await press(page, 'Request account deletion');
-  await expect(page.getByRole('dialog')).toContainText(/as tax law requires.*You owe ₹6,000/s);
+  await expect(sheet(page)).toContainText(/as tax law requires.*You owe ₹6,000/s);
   await checkScreen(page, 'profile-deletion');
   await press(page, 'Send request');
   await expect(shown(page, 'Deletion requested on')).toBeVisible();
@@ -40,11 +49,11 @@ test('a retailer edits the profile and asks for deletion, and an admin completes
   await expect(shown(desk, shopName)).toBeVisible();
   await checkScreen(desk, 'deletion-requests');
   await press(desk, 'Delete account');
-  await expect(desk.getByRole('dialog')).toContainText(/still owes ₹6,000.*as tax law requires/);
+  await expect(sheet(desk)).toContainText(/still owes ₹6,000.*as tax law requires/);
   await checkScreen(desk, 'deletion-confirm');
   await press(desk, 'Delete for good');
   await expect(shown(desk, 'No open requests')).toBeVisible();
-  await desk.getByRole('radio', {name: 'Completed'}).click();
+  await choose(desk, 'Completed');
   await desk.getByRole('button', {name: shopName}).click();
   await expect(shown(desk, 'Deleted user')).toBeVisible();
   await checkScreen(desk, 'user-deleted');

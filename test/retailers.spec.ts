@@ -1,17 +1,19 @@
 import {decideAccount, onboard, TAX_ID} from '../server/test/support/accounts.ts';
 import {lateBy} from '../server/test/support/ledger.ts';
-import {field, openRow, shown} from './support/accounts.ts';
 import {
   checkScreen,
+  choose,
   expect,
+  field,
+  LONG_SHOP_NAME,
   openTab,
   press,
   restartOffline,
   screenTitle,
+  sheet,
+  shown,
   test,
 } from './support/index.ts';
-
-const LONG_NAME = 'Shree Ganesh Automobiles and Spare Parts Centre';
 
 test('a shop onboarded from a contact is rejected, corrected and approved, and places its first order', async ({
   company,
@@ -31,7 +33,7 @@ test('a shop onboarded from a contact is rejected, corrected and approved, and p
   };
 
   await press(phone, 'Onboard retailer');
-  await field(phone, 'Shop name').fill(LONG_NAME);
+  await field(phone, 'Shop name').fill(LONG_SHOP_NAME);
   await field(phone, 'Owner name').fill('Farida Qureshi');
   await pickContact('Gopal Tyres');
   await expect(shown(phone, 'That contact has no phone number')).toBeVisible();
@@ -50,19 +52,19 @@ test('a shop onboarded from a contact is rejected, corrected and approved, and p
   await numbers.first().click();
   await field(phone, 'GSTIN').fill(TAX_ID.toLowerCase());
   await press(phone, 'Send for approval');
-  await expect(phone.getByRole('button', {name: LONG_NAME})).toContainText('Pending');
+  await expect(phone.getByRole('button', {name: LONG_SHOP_NAME})).toContainText('Pending');
 
   const desk = await openAs(company.admin);
   await openTab(desk, 'Approvals');
-  await desk.getByRole('radio', {name: 'Accounts'}).click();
+  await choose(desk, 'Accounts');
   await expect(shown(desk, 'This GSTIN is also used by Sai Auto Spares.')).toBeVisible();
   await checkScreen(desk, 'account-approvals');
   await press(desk, 'Reject');
   await field(desk, 'Reason').fill('Add the address of this branch.');
-  await press(desk.getByRole('dialog'), 'Reject');
+  await press(sheet(desk), 'Reject');
   await expect(shown(desk, 'No accounts to approve')).toBeVisible();
 
-  await openRow(phone, LONG_NAME);
+  await openRow(phone, LONG_SHOP_NAME);
   await expect(shown(phone, 'Add the address of this branch.')).toBeVisible();
   await checkScreen(phone, 'retailer-rejected');
   await press(phone, 'Correct and resubmit');
@@ -98,7 +100,7 @@ test("a salesman's shops, balances and prices are all on the phone from the firs
   openAs,
 }) => {
   const owing = await company.addRetailer({
-    shopName: LONG_NAME,
+    shopName: LONG_SHOP_NAME,
     name: 'Sanjay Agarwal',
     address: '31 Station Road, Sangli',
     taxId: TAX_ID,
@@ -113,7 +115,7 @@ test("a salesman's shops, balances and prices are all on the phone from the firs
   await decideAccount(company, await onboard(company, salesman), 'reject', 'Add the GSTIN.');
 
   const page = await openAs(salesman);
-  await expect(page.getByRole('button', {name: LONG_NAME})).toContainText(
+  await expect(page.getByRole('button', {name: LONG_SHOP_NAME})).toContainText(
     /₹1,48,250.*₹1,12,400 overdue/,
   );
   await expect(shown(page, 'Add the GSTIN.')).toBeVisible();
@@ -123,7 +125,7 @@ test("a salesman's shops, balances and prices are all on the phone from the firs
 
   await restartOffline(page);
   await page.getByRole('searchbox').fill('motors high');
-  await expect(page.getByRole('button', {name: LONG_NAME})).toBeHidden();
+  await expect(page.getByRole('button', {name: LONG_SHOP_NAME})).toBeHidden();
   await openRow(page, 'Highway Motors');
   await expect(page.getByRole('heading', {name: 'Highway Motors'})).toBeVisible();
   await expect(shown(page, '₹500')).toBeVisible();
@@ -132,15 +134,15 @@ test("a salesman's shops, balances and prices are all on the phone from the firs
 
   await page.context().setOffline(false);
   await page.goto('retailers');
-  await page.getByRole('radio', {name: 'Overdue 1'}).click();
-  await openRow(page, LONG_NAME);
+  await choose(page, 'Overdue 1');
+  await openRow(page, LONG_SHOP_NAME);
   await expect(shown(page, '₹35,850')).toBeVisible();
   await checkScreen(page, 'retailer');
   await press(page, 'Edit');
   await field(page, 'Address').fill('2 Ring Road, Sangli');
   await checkScreen(page, 'retailer-contact');
   await press(page, 'Save');
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(sheet(page)).toBeHidden();
   await expect(shown(page, '2 Ring Road, Sangli')).toBeVisible();
   await press(page, 'Record payment');
   await expect(field(page, 'Amount')).toBeVisible();

@@ -1,30 +1,25 @@
-import {picture} from '../server/test/support/company.ts';
 import {readLabel} from '../server/test/support/read-label.ts';
 import {addIncentive} from '../server/test/support/rewards.ts';
-import {checkScreen, expect, openTab, press, screenTitle, test} from './support/index.ts';
+import {
+  addPhoto,
+  checkScreen,
+  choose,
+  expect,
+  field,
+  openTab,
+  press,
+  screenTitle,
+  sheet,
+  submit,
+  test,
+} from './support/index.ts';
 
-const sheet = page => page.getByRole('dialog').last();
-const choose = (scope, name) => scope.getByRole('radio', {name}).click();
-const fill = (scope, name, text) => scope.getByRole('textbox', {name, exact: true}).fill(text);
 const sees = (page, text) =>
   expect(page.getByText(text).filter({visible: true}).first()).toBeVisible();
 const hasPoints = (page, balance, pending) =>
   expect(page.getByRole('group', {name: 'Points balance'})).toHaveText(
     `Points balance${balance}${pending} pending`,
   );
-
-async function addPhoto(page, colour) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Gallery');
-  await (
-    await chooser
-  ).setFiles({name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await picture(colour)});
-}
-
-async function send(page, label) {
-  await press(sheet(page), label);
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
 
 test('100 points cannot redeem a 150-point reward', async ({company, openAs}) => {
   const mechanic = await company.addUser('mechanic');
@@ -37,16 +32,17 @@ test('100 points cannot redeem a 150-point reward', async ({company, openAs}) =>
   ]) {
     await press(office, 'Adjust');
     await choose(office, direction);
-    await fill(office, 'Points', points);
-    await fill(office, 'Reason', 'Paper coupons recounted');
+    await field(office, 'Points').fill(points);
+    await field(office, 'Reason').fill('Paper coupons recounted');
     await checkScreen(office, 'adjust-points');
-    await send(office, `${direction} points`);
+    await submit(office, `${direction} points`);
   }
   await hasPoints(office, 100, 0);
   await checkScreen(office, 'user-points');
 
   const phone = await openAs(mechanic);
   await openTab(phone, 'Points');
+  await press(phone, 'See rewards');
   await sees(phone, '50 more points');
   await expect(phone.getByRole('button', {name: 'Redeem'})).toHaveCount(0);
   await expect(mechanic.post('/redemptions', {incentiveId})).rejects.toMatchObject({
@@ -58,7 +54,7 @@ test('100 points cannot redeem a 150-point reward', async ({company, openAs}) =>
   await phone.getByRole('button', {name: /^Reward/}).click();
   await choose(phone, 'Steel bottle');
   await press(phone, 'Submit claim');
-  await send(phone, 'Redeem');
+  await submit(phone, 'Redeem');
   await sees(phone, 'You need 50 more.');
   await checkScreen(phone, 'new-redemption');
 
@@ -74,27 +70,27 @@ test('a printed label becomes a reward, after one rejection', async ({company, o
   const office = await openAs(company.admin, {path: 'manage', wide: true});
   await office.getByRole('button', {name: 'Reward rules'}).click();
   await press(office, 'Add rule');
-  await fill(office, 'Points per scan', '2');
+  await field(office, 'Points per scan').fill('2');
   await checkScreen(office, 'new-rule');
-  await send(office, 'Save');
+  await submit(office, 'Save');
   await office.getByText('2 points per scan').click();
-  await fill(office, 'Points per scan', '20');
-  await send(office, 'Save');
+  await field(office, 'Points per scan').fill('20');
+  await submit(office, 'Save');
   await sees(office, '20 points per scan');
   await checkScreen(office, 'reward-rules');
   await press(office, 'Back');
 
   await office.getByRole('button', {name: 'Incentives'}).click();
   await press(office, 'Add incentive');
-  await fill(office, 'Title', 'Workshop cap');
-  await fill(office, 'Cost in points', '15');
-  await fill(office, 'Stock', '1');
+  await field(office, 'Title').fill('Workshop cap');
+  await field(office, 'Cost in points').fill('15');
+  await field(office, 'Stock').fill('1');
   await addPhoto(office, 'navy');
   await checkScreen(office, 'new-incentive');
-  await send(office, 'Save');
+  await submit(office, 'Save');
   await office.getByText('Workshop cap').click();
-  await fill(office, 'Stock', '3');
-  await send(office, 'Save');
+  await field(office, 'Stock').fill('3');
+  await submit(office, 'Save');
   await sees(office, '15 points · 3 in stock');
   await checkScreen(office, 'incentives');
 
@@ -103,8 +99,8 @@ test('a printed label becomes a reward, after one rejection', async ({company, o
   await press(office, 'New batch');
   await press(office, /^Part/);
   await choose(office, partNumber);
-  await fill(office, 'Number of codes', '24');
-  await send(office, 'Make codes');
+  await field(office, 'Number of codes').fill('24');
+  await submit(office, 'Make codes');
   await office.goto('manage');
   const [batch] = await company.admin.all('/qr-batches');
   const labels = await company.admin.fetch(`/qr-batches/${batch.id}/labels.pdf`);
@@ -125,7 +121,7 @@ test('a printed label becomes a reward, after one rejection', async ({company, o
     await checkScreen(phone, 'rewards');
     await press(phone, 'Redeem Workshop cap');
     await checkScreen(phone, 'redeem');
-    await send(phone, 'Redeem');
+    await submit(phone, 'Redeem');
     await hasPoints(phone, 5, 15);
     await sees(phone, 'Submitted');
     await openTab(office, 'Manage');
@@ -135,8 +131,8 @@ test('a printed label becomes a reward, after one rejection', async ({company, o
 
   await redeemAndReview();
   await press(office, 'Reject');
-  await fill(office, 'Reason', 'This lot was damaged.');
-  await send(office, 'Reject');
+  await field(office, 'Reason').fill('This lot was damaged.');
+  await submit(office, 'Reject');
   await phone.getByRole('button', {name: 'Workshop cap'}).click();
   await sees(phone, 'This lot was damaged.');
   await checkScreen(phone, 'claim-rejected');
@@ -151,7 +147,7 @@ test('a printed label becomes a reward, after one rejection', async ({company, o
 
   await choose(office, 'To fulfil');
   await press(office, 'Mark fulfilled');
-  await send(office, 'Mark fulfilled');
+  await submit(office, 'Mark fulfilled');
   await sees(office, 'No claims to fulfil');
   await reopenPoints('Claims');
   await sees(phone, 'Fulfilled');
@@ -173,12 +169,12 @@ test('a pack is reported with three photos, which the admin sees', async ({compa
   await press(phone, 'Submit claim');
   await sees(phone, 'Fill this in.');
 
-  await fill(phone, 'Description', 'The print on the box is blurred.');
+  await field(phone, 'Description').fill('The print on the box is blurred.');
   await checkScreen(phone, 'new-claim');
   for (const colour of ['maroon', 'olive', 'teal']) await addPhoto(phone, colour);
   await expect(phone.getByRole('button', {name: 'Gallery'})).toHaveCount(0);
   await press(phone, 'Back');
-  await send(phone, 'Keep editing');
+  await submit(phone, 'Keep editing');
   await press(phone, 'Submit claim');
   await sees(phone, 'Submitted');
   await expect(phone.getByRole('button', {name: 'View Photo'})).toHaveCount(3);
@@ -199,9 +195,9 @@ test('a retailer earns on delivery, and agrees to a cost that has changed', asyn
   const office = await openAs(company.admin, {path: 'reward-rules'});
   await press(office, 'Add rule');
   await choose(sheet(office), 'Retailers');
-  await fill(office, 'Points per ₹100', '1.5');
+  await field(office, 'Points per ₹100').fill('1.5');
   await checkScreen(office, 'new-retailer-rule');
-  await send(office, 'Save');
+  await submit(office, 'Save');
   await sees(office, '1.50 points per ₹100');
 
   const retailer = await company.addRetailer();
@@ -215,12 +211,12 @@ test('a retailer earns on delivery, and agrees to a cost that has changed', asyn
   await press(sheet(phone), 'Redeem');
   await sees(phone, 'This reward now costs 120 points.');
   await sees(sheet(phone), /^120 points$/);
-  await send(phone, 'Redeem');
+  await submit(phone, 'Redeem');
   await hasPoints(phone, 30, 120);
 
   await office.goto('incentives');
   await press(office, 'Actions for Wall clock');
-  await send(office, 'Deactivate');
+  await submit(office, 'Deactivate');
   await sees(office, 'Inactive');
   await choose(phone, 'Rewards');
   await sees(phone, 'No rewards on offer yet');

@@ -1,10 +1,18 @@
 import {atOnce} from '../server/test/support/client.ts';
 import {addBatch, scan, setBatchStatus} from '../server/test/support/packs.ts';
-import {checkScreen, expect, openTab, press, screenTitle, test} from './support/index.ts';
+import {
+  checkScreen,
+  expect,
+  openTab,
+  press,
+  screenTitle,
+  sheet,
+  shown,
+  test,
+} from './support/index.ts';
 import {typeCode} from './support/scanning.ts';
 
 const card = (page, headline) => page.getByRole('status').getByText(headline, {exact: true});
-const shown = (page, text) => page.getByText(text).filter({visible: true});
 const balanceOf = async mechanic => (await mechanic.get('/points')).balance;
 const cameraIsOn = page => page.locator('video').evaluate(video => video.srcObject.active);
 
@@ -85,7 +93,7 @@ test('scans made offline are queued, then posted once though a reply is lost', a
   await checkScreen(page, 'scan-checked');
 
   await press(page, 'See');
-  await expect(page.getByRole('dialog').getByText('This batch may be unsafe')).toBeVisible();
+  await expect(sheet(page).getByText('This batch may be unsafe')).toBeVisible();
   await checkScreen(page, 'scan-checked-sheet');
   await press(page, 'Done');
   await expect(page.getByRole('button', {name: 'See', exact: true})).toBeHidden();

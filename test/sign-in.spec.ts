@@ -5,6 +5,7 @@ import {
   expect,
   press,
   screenTitle,
+  sheet,
   test,
 } from './support/index.ts';
 
@@ -106,7 +107,7 @@ test('a pending account waits for approval, and a suspended one is shut out', as
   await checkScreen(page, 'suspended');
 
   await press(page, 'Sign out');
-  await press(page.getByRole('dialog'), 'Sign out');
+  await press(sheet(page), 'Sign out');
   await expect(screenTitle(page)).toHaveText('Brakeline');
 });
 
@@ -140,7 +141,7 @@ test('signing out ends the sign-in, and the next person starts afresh', async ({
   await press(page, 'Profile');
   await press(page, 'Sign out');
   const ended = page.waitForResponse('**/auth/sign-out');
-  await press(page.getByRole('dialog'), 'Sign out');
+  await press(sheet(page), 'Sign out');
   await ended;
 
   await expect(page).toHaveURL('./');

@@ -1,16 +1,20 @@
-import {field, openRow, shown} from './support/accounts.ts';
-import {checkScreen, expect, press, screenTitle, test} from './support/index.ts';
-
-const LONG_NAME = 'Shree Ganesh Automobiles and Spare Parts Centre';
-
-async function choose(page, control, option) {
-  await press(page, control);
-  await page.getByRole('dialog').getByRole('radio', {name: option}).click();
-}
+import {
+  checkScreen,
+  choose,
+  expect,
+  field,
+  LONG_SHOP_NAME,
+  pick,
+  press,
+  screenTitle,
+  sheet,
+  shown,
+  test,
+} from './support/index.ts';
 
 test('an admin replaces a salesman and moves his retailers', async ({company, openAs}) => {
   const leaving = await company.addUser('salesman', {name: 'Imran Shaikh'});
-  for (const shopName of [LONG_NAME, 'Highway Motors', 'Om Brake House'])
+  for (const shopName of [LONG_SHOP_NAME, 'Highway Motors', 'Om Brake House'])
     await company.addAccount('retailer', {
       shopName,
       assignedSalesmanId: leaving.id,
@@ -22,10 +26,10 @@ test('an admin replaces a salesman and moves his retailers', async ({company, op
 
   await press(page, 'Add user');
   await checkScreen(page, 'user-form');
-  await page.getByRole('dialog').getByRole('radio', {name: 'Salesman'}).click();
+  await choose(sheet(page), 'Salesman');
   await field(page, 'Name').fill('Kavita Iyer');
   await field(page, 'Phone').fill('098765-43210');
-  await choose(page, /^Region/, 'Central');
+  await pick(page, 'Region', 'Central');
   await press(page, 'Save');
   await expect(page.getByRole('button', {name: 'Kavita Iyer'})).toContainText('98765 43210');
 
@@ -33,16 +37,16 @@ test('an admin replaces a salesman and moves his retailers', async ({company, op
   await expect(shown(page, 'Highway Motors')).toBeHidden();
   await openRow(page, 'Imran Shaikh');
   await press(page, 'Suspend');
-  await press(page.getByRole('dialog'), 'Suspend');
+  await press(sheet(page), 'Suspend');
   await press(page.getByRole('dialog', {name: 'Move his retailers?'}), 'Move retailers');
   await press(page, 'Select all');
-  await page.getByRole('checkbox', {name: LONG_NAME}).click();
+  await page.getByRole('checkbox', {name: LONG_SHOP_NAME}).click();
   await checkScreen(page, 'move-retailers');
   await press(page, 'Move to…');
-  await choose(page, /^New salesman/, 'Kavita Iyer');
+  await pick(page, 'New salesman', 'Kavita Iyer');
   await checkScreen(page, 'move-sheet');
   await press(page, 'Move');
-  await expect(page.getByRole('checkbox')).toHaveText([new RegExp(LONG_NAME)]);
+  await expect(page.getByRole('checkbox')).toHaveText([new RegExp(LONG_SHOP_NAME)]);
   const successor = await openAs(await company.signIn('+919876543210'));
   await expect(successor.getByRole('button', {name: 'No dues'})).toHaveText([
     /Highway Motors/,
@@ -50,12 +54,12 @@ test('an admin replaces a salesman and moves his retailers', async ({company, op
   ]);
 
   await page.goto('users');
-  await page.getByRole('radio', {name: 'Retailer'}).click();
+  await choose(page, 'Retailer');
   await expect(shown(page, 'Imran Shaikh')).toBeHidden();
-  await openRow(page, LONG_NAME);
+  await openRow(page, LONG_SHOP_NAME);
   await press(page, 'Edit');
   await field(page, 'E-mail').fill('Ganesh@Example.com');
-  await choose(page, /^Salesman/, 'Kavita Iyer');
+  await pick(page, 'Salesman', 'Kavita Iyer');
   await press(page, 'Save');
   await expect(shown(page, 'ganesh@example.com')).toBeVisible();
   await checkScreen(page, 'user');
@@ -64,7 +68,7 @@ test('an admin replaces a salesman and moves his retailers', async ({company, op
 
   await page.goto('users');
   await press(page, 'Any status');
-  await press(page.getByRole('dialog'), 'Suspended');
+  await press(sheet(page), 'Suspended');
   await expect(shown(page, 'Highway Motors')).toBeHidden();
   await openRow(page, 'Imran Shaikh');
   await press(page, 'Reactivate');

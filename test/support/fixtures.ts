@@ -10,7 +10,7 @@ const WIDE = {width: 1280, height: 800};
 const FAILED_REQUEST = /^Failed to load resource/;
 
 /** Hands the app a sign-in that the fixture already has, since codes are 30 seconds apart. */
-async function adoptSignIn(page, user) {
+export async function adoptSignIn(page, user) {
   const {accessToken, refreshToken} = user;
   const answerOnce = (url, json) => page.route(url, route => route.fulfill({json}), {times: 1});
   await answerOnce('**/auth/otp/request', {sentBy: 'sms'});

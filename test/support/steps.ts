@@ -1,4 +1,8 @@
 import path from 'node:path';
+import {expect} from '@playwright/test';
+import {picture} from '../../server/test/support/company.ts';
+
+export const LONG_SHOP_NAME = 'Shree Ganesh Automobiles and Spare Parts Centre';
 
 /** A tab's name ends in its badge's count, if it has one. */
 export const tab = (page, name) =>
@@ -8,6 +12,41 @@ export const openTab = (page, name) => tab(page, name).click();
 
 /** `within` is a page, or a part of one such as a dialog. */
 export const press = (within, name) => within.getByRole('button', {name, exact: true}).click();
+
+export const screen = page => page.getByRole('main');
+
+/** The topmost, since a question can open over a form. */
+export const sheet = page => page.getByRole('dialog').last();
+
+export const row = (within, text) => within.getByRole('button').filter({hasText: text});
+
+export const field = (within, name) => within.getByRole('textbox', {name, exact: true});
+
+/** Leaves out covered screens, which stay in the page. */
+export const shown = (within, text) => within.getByText(text).filter({visible: true});
+
+export const choose = (within, name) => within.getByRole('radio', {name}).click();
+
+/** Opens the picker or filter whose name starts with `label`, and chooses in it. */
+export async function pick(page, label, option) {
+  await press(page, new RegExp(`^${label}`));
+  await choose(sheet(page), option);
+}
+
+export async function addPhoto(page, colour) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Gallery')]);
+  await chooser.setFiles({
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await picture(colour),
+  });
+}
+
+/** Sends the open sheet, and waits until it has closed. */
+export async function submit(page, label = 'Save') {
+  await press(sheet(page), label);
+  await expect(sheet(page)).toBeHidden();
+}
 
 export const screenTitle = page => page.getByRole('heading', {level: 1});
 
