@@ -9,6 +9,7 @@ import {
   openTab,
   press,
   restartOffline,
+  row,
   screenTitle,
   sheet,
   shown,
@@ -64,7 +65,7 @@ test('a shop onboarded from a contact is rejected, corrected and approved, and p
   await press(sheet(desk), 'Reject');
   await expect(shown(desk, 'No accounts to approve')).toBeVisible();
 
-  await openRow(phone, LONG_SHOP_NAME);
+  await row(phone, LONG_SHOP_NAME).click();
   await expect(shown(phone, 'Add the address of this branch.')).toBeVisible();
   await checkScreen(phone, 'retailer-rejected');
   await press(phone, 'Correct and resubmit');
@@ -126,7 +127,7 @@ test("a salesman's shops, balances and prices are all on the phone from the firs
   await restartOffline(page);
   await page.getByRole('searchbox').fill('motors high');
   await expect(page.getByRole('button', {name: LONG_SHOP_NAME})).toBeHidden();
-  await openRow(page, 'Highway Motors');
+  await row(page, 'Highway Motors').click();
   await expect(page.getByRole('heading', {name: 'Highway Motors'})).toBeVisible();
   await expect(shown(page, '₹500')).toBeVisible();
   await press(page, 'Book order');
@@ -135,7 +136,7 @@ test("a salesman's shops, balances and prices are all on the phone from the firs
   await page.context().setOffline(false);
   await page.goto('retailers');
   await choose(page, 'Overdue 1');
-  await openRow(page, LONG_SHOP_NAME);
+  await row(page, LONG_SHOP_NAME).click();
   await expect(shown(page, '₹35,850')).toBeVisible();
   await checkScreen(page, 'retailer');
   await press(page, 'Edit');

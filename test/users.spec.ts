@@ -6,6 +6,7 @@ import {
   LONG_SHOP_NAME,
   pick,
   press,
+  row,
   screenTitle,
   sheet,
   shown,
@@ -35,7 +36,7 @@ test('an admin replaces a salesman and moves his retailers', async ({company, op
 
   await page.getByRole('searchbox').fill('shaikh');
   await expect(shown(page, 'Highway Motors')).toBeHidden();
-  await openRow(page, 'Imran Shaikh');
+  await row(page, 'Imran Shaikh').click();
   await press(page, 'Suspend');
   await press(sheet(page), 'Suspend');
   await press(page.getByRole('dialog', {name: 'Move his retailers?'}), 'Move retailers');
@@ -56,7 +57,7 @@ test('an admin replaces a salesman and moves his retailers', async ({company, op
   await page.goto('users');
   await choose(page, 'Retailer');
   await expect(shown(page, 'Imran Shaikh')).toBeHidden();
-  await openRow(page, LONG_SHOP_NAME);
+  await row(page, LONG_SHOP_NAME).click();
   await press(page, 'Edit');
   await field(page, 'E-mail').fill('Ganesh@Example.com');
   await pick(page, 'Salesman', 'Kavita Iyer');
@@ -70,7 +71,7 @@ test('an admin replaces a salesman and moves his retailers', async ({company, op
   await press(page, 'Any status');
   await press(sheet(page), 'Suspended');
   await expect(shown(page, 'Highway Motors')).toBeHidden();
-  await openRow(page, 'Imran Shaikh');
+  await row(page, 'Imran Shaikh').click();
   await press(page, 'Reactivate');
   await expect(shown(page, 'Imran Shaikh is now active.')).toBeVisible();
   const returned = await openAs(leaving);

@@ -14,7 +14,7 @@ const wording: Record<NotificationKind, Record<Language, [title: string, body: s
   },
   payment_recorded: {
     en: ['Payment of {{amount}} recorded', 'Sent for verification.'],
-    hi: ['{{amount}} का पेमेंट दर्ज हुआ', 'जाँच के लिए भेजा गया।'],
+    hi: ['{{amount}} का पेमेंट दर्ज हुआ', 'वेरिफ़ाई होने के लिए भेजा गया।'],
   },
   payment_verified: {
     en: ['Payment of {{amount}} verified', 'Credited to the ledger.'],
@@ -42,7 +42,7 @@ const wording: Record<NotificationKind, Record<Language, [title: string, body: s
   },
   account_approved: {
     en: ['Retailer approved', 'You can now book their orders.'],
-    hi: ['रिटेलर मंज़ूर हुआ', 'अब आप इनके ऑर्डर बुक कर सकते हैं।'],
+    hi: ['रिटेलर मंज़ूर हुआ', 'अब आप इनके ऑर्डर ले सकते हैं।'],
   },
   account_rejected: {
     en: ['Retailer rejected', 'Correct the details and submit again.'],

@@ -11,7 +11,7 @@ export const declaredPaths = () =>
     ),
   );
 
-const ofEveryone = ['profile', 'outbox'];
+const ofEveryone = ['news', 'profile', 'outbox'];
 const ofTraders = ['orders', 'orders/:id', 'payments/:id', 'retailers/:retailerId/open-bills'];
 const ofCollectors = ['retailers/:retailerId/ledger', 'retailers/:retailerId/notes'];
 const ofEarners = ['new-claim', 'claims/:id'];
@@ -25,11 +25,11 @@ export const itinerary = {
   ],
   admin: [
     ...['dashboard', 'approvals', 'manage', 'payments', 'dues', 'commission', 'audit'],
-    ...['approvals?kind=claims', 'approvals?kind=payments'],
+    ...['approvals?kind=claims', 'approvals?kind=payments', 'approvals?kind=campaigns'],
     ...['products', 'products/:id', 'regions', 'targets', 'commission-rates', 'spreadsheets'],
     ...['users', 'users/:id', 'users/:userId/points', 'move-retailers', 'deletion-requests'],
     ...['batches', 'batches/:id', 'scans', 'counterfeits', 'reward-rules', 'incentives'],
-    ...['claims/:id', ...ofTraders, ...ofCollectors, ...ofEveryone],
+    ...['broadcast', 'campaigns', 'claims/:id', ...ofTraders, ...ofCollectors, ...ofEveryone],
   ],
 };
 

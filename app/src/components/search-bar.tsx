@@ -1,6 +1,5 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDebounced} from '../utils/use-debounced';
 import {IconButton} from './button';
 import {Icon} from './icon';
 import {Input} from './input';
@@ -12,10 +11,17 @@ interface SearchBarProps {
   placeholder: string;
 }
 
+const PAUSE_MS = 250;
+
 /** Gives the search once typing has paused, and the state of its SearchBar. */
 export function useSearch(initial = '') {
   const [value, onChange] = useState(initial);
-  return [useDebounced(value.trim()) || undefined, {value, onChange}] as const;
+  const [settled, setSettled] = useState(initial);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(value.trim()), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return [settled || undefined, {value, onChange}] as const;
 }
 
 export function SearchBar({value, onChange, placeholder}: SearchBarProps) {

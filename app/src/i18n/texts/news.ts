@@ -58,7 +58,7 @@ export const news = {
       ],
       reachesNobody: [
         'Nobody is in these roles and regions at present.',
-        'इन भूमिकाओं और क्षेत्रों में अभी कोई नहीं है।',
+        'इन रोल और क्षेत्रों में अभी कोई नहीं है।',
       ],
       byPush: ['A push goes to {{pushed, grouped}}.', 'पुश {{pushed, grouped}} को जाएगा।'],
       submit: ['Send announcement', 'घोषणा भेजें'],
@@ -77,7 +77,7 @@ export const news = {
       search: ['Campaign title', 'कैंपेन का शीर्षक'],
       states: {
         draft: ['Draft', 'ड्राफ़्ट'],
-        pending: ['Pending', 'पेंडिंग'],
+        pending: ['Pending', 'मंज़ूरी बाकी'],
         approved: ['Approved', 'मंज़ूर'],
         rejected: ['Rejected', 'नामंज़ूर'],
         upcoming: ['Scheduled', 'आने वाला'],
@@ -89,12 +89,12 @@ export const news = {
       banner: ['Banner', 'बैनर'],
       bannerHint: [
         'A wide picture fits best, such as 1600 × 900.',
-        'चौड़ी तस्वीर सबसे अच्छी दिखती है, जैसे 1600 × 900।',
+        'चौड़ी फ़ोटो सबसे अच्छी दिखती है, जैसे 1600 × 900।',
       ],
       firstDay: ['First day', 'पहला दिन'],
       lastDay: ['Last day', 'आखिरी दिन'],
       save: ['Save draft', 'ड्राफ़्ट सेव करें'],
-      submit: ['Submit', 'मंज़ूरी को भेजें'],
+      submit: ['Submit', 'मंज़ूरी के लिए भेजें'],
       submitted: ['Sent for approval', 'मंज़ूरी के लिए भेज दिया'],
       withdraw: ['Withdraw', 'वापस लें'],
       reuse: ['Use again', 'फिर से चलाएँ'],

@@ -41,7 +41,7 @@ export const orders = {
     confirmHint: ['Lower a quantity if supply is short.', 'माल कम हो तो मात्रा घटाएँ।'],
     total: ['Total, before GST', 'कुल रकम, GST अलग'],
     carrier: ['Carrier', 'ट्रांसपोर्टर'],
-    trackingNo: ['Tracking number', 'बिल्टी नंबर'],
+    trackingNo: ['Tracking number', 'ट्रैकिंग नंबर'],
     deliverQuestion: ['Has order {{number}} been delivered?', 'क्या ऑर्डर {{number}} डिलीवर हो गया?'],
     deliverWarning: [
       'Commission and points are posted now. This cannot be undone.',

@@ -1,22 +1,19 @@
 import {campaignStatuses, type Campaign} from '@brakeline/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AddButton, FilterChips, PagedList, SearchBar} from '../../components';
-import {CampaignCard} from '../../components/campaign-card';
+import {AddButton, FilterChips, PagedList, SearchBar, useSearch, withAll} from '../../components';
+import {CampaignCard} from '../../components/campaigns/campaign-card';
 import {usePaged} from '../../hooks/use-paged';
 import {useRegionNames} from '../../hooks/use-region-names';
 import {campaignsApi} from '../../services/news.api';
-import {useWide} from '../../theme';
-import {useDebounced} from '../../utils/use-debounced';
 import {CampaignActions} from './components/campaign-actions';
 import {CampaignSheet} from './components/campaign-sheet';
 
 export function CampaignsScreen() {
   const {t} = useTranslation();
-  const [typed, setTyped] = useState('');
+  const [q, search] = useSearch();
   const [status, setStatus] = useState<Campaign['status']>();
   const [editing, setEditing] = useState<{campaign?: Campaign}>();
-  const q = useDebounced(typed.trim());
   const campaigns = usePaged(campaignsApi.list, {q, status});
   const {namesOf} = useRegionNames();
 
@@ -25,21 +22,15 @@ export function CampaignsScreen() {
       <PagedList
         list={campaigns}
         keyOf={campaign => campaign.id}
-        columns={useWide() ? 2 : 1}
+        wideColumns={2}
         filterKey={`${status} ${q}`}
         searching={!!q}
         toolbar={
           <>
-            <SearchBar value={typed} onChange={setTyped} placeholder={t('news.campaigns.search')} />
+            <SearchBar {...search} placeholder={t('news.campaigns.search')} />
             <FilterChips
               label={t('news.campaigns.title')}
-              options={[
-                {value: undefined, label: t('common.all')},
-                ...campaignStatuses.map(value => ({
-                  value,
-                  label: t(`news.campaigns.states.${value}`),
-                })),
-              ]}
+              options={withAll(campaignStatuses, value => t(`news.campaigns.states.${value}`))}
               value={status}
               onChange={setStatus}
             />

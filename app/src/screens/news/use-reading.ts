@@ -1,19 +1,14 @@
 import type {NewsItem} from '@brakeline/contract';
-import {useIsFocused, useNavigationState, useRoute} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState, useSyncExternalStore} from 'react';
-import {AppState} from 'react-native';
+import {useNavigationState, useRoute} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {wentStale} from '../../features/connection.slice';
 import {useAppDispatch} from '../../hooks/use-data';
+import {useInFront} from '../../hooks/use-in-front';
 import {useOnline} from '../../hooks/use-online';
 import {useWrite} from '../../hooks/use-write';
 import {newsApi} from '../../services/news.api';
 
 const REFRESH_EVERY_MS = 30_000;
-
-function watchAppState(notify: () => void) {
-  const subscription = AppState.addEventListener('change', notify);
-  return () => subscription.remove();
-}
 
 /**
  * While the list is in front of the user, keeps it fresh and marks it as read. A filtered list
@@ -23,9 +18,8 @@ export function useReading(items: readonly NewsItem[] = [], {filtered}: {filtere
   const dispatch = useAppDispatch();
   const [markRead] = useWrite(newsApi.markRead);
   const [justRead, setJustRead] = useState<string[]>([]);
-  const focused = useIsFocused();
-  const inFront = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
-  const reading = useOnline() && focused && inFront;
+  const inFront = useInFront();
+  const reading = useOnline() && inFront;
   const unread = filtered ? [] : items.filter(item => item.unread);
   const until = unread[0]?.at;
 

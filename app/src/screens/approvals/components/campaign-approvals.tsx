@@ -2,12 +2,11 @@ import type {Decision} from '@brakeline/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {DecisionButtons, PagedList, toast} from '../../../components';
-import {CampaignCard} from '../../../components/campaign-card';
+import {CampaignCard} from '../../../components/campaigns/campaign-card';
 import {usePaged} from '../../../hooks/use-paged';
 import {useRegionNames} from '../../../hooks/use-region-names';
 import {useWrite} from '../../../hooks/use-write';
 import {campaignsApi} from '../../../services/news.api';
-import {useWide} from '../../../theme';
 
 export function CampaignApprovals() {
   const {t} = useTranslation();
@@ -25,7 +24,7 @@ export function CampaignApprovals() {
     <PagedList
       list={campaigns}
       keyOf={campaign => campaign.id}
-      columns={useWide() ? 2 : 1}
+      wideColumns={2}
       empty={{
         icon: 'image-multiple-outline',
         title: t('news.campaigns.noneWaiting'),

@@ -1,21 +1,10 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useRef, useState, useSyncExternalStore} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppState, View} from 'react-native';
+import {View} from 'react-native';
 import {type Action, Button, Icon, IconButton, Text} from '../../../components';
 import {useDevice} from '../../../context/device.context';
 import type {ViewfinderProps} from '../../../device/device';
-
-function watchAppState(onChange: () => void) {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
-/** Whether this tab is the one shown, with the app in front. */
-function useInView(): boolean {
-  const inFront = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
-  return useIsFocused() && inFront;
-}
+import {useInFront} from '../../../hooks/use-in-front';
 
 type LiveViewProps = Omit<ViewfinderProps, 'torch'> & {hasTorch: boolean; brief: boolean};
 
@@ -87,16 +76,16 @@ export function CameraPane({brief, onRead}: CameraPaneProps) {
   const {t} = useTranslation();
   const {scanner, openSettings} = useDevice();
   const {state, hasTorch, request} = scanner.useAccess();
-  const inView = useInView();
+  const inFront = useInFront();
   const [stopped, setStopped] = useState(false);
-  if (stopped && !inView) setStopped(false);
+  if (stopped && !inFront) setStopped(false);
 
   const asked = useRef(false);
   useEffect(() => {
-    if (state !== 'askable' || !inView || asked.current) return;
+    if (state !== 'askable' || !inFront || asked.current) return;
     asked.current = true;
     request();
-  }, [state, inView, request]);
+  }, [state, inFront, request]);
 
   const needed = {title: t('scans.camera.needed'), message: t('scans.camera.why')};
   const obstacles: Record<string, Obstacle | undefined> = {
@@ -120,7 +109,7 @@ export function CameraPane({brief, onRead}: CameraPaneProps) {
       {obstacle && <Explanation {...obstacle} brief={brief} />}
       {shown === 'granted' && (
         <LiveView
-          active={inView}
+          active={inFront}
           hasTorch={hasTorch}
           brief={brief}
           onRead={onRead}

@@ -2,11 +2,11 @@ import type {Campaign} from '@brakeline/contract';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {formatDay} from '../utils/dates';
-import {Card} from './card';
-import {Photo} from './photo';
-import {StatusChip} from './status-chip';
-import {Text} from './text';
+import {formatDay} from '../../utils/dates';
+import {Card} from '../card';
+import {Photo} from '../photo';
+import {StatusChip} from '../status-chip';
+import {Text} from '../text';
 
 const tones = {
   draft: 'muted',
