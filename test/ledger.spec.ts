@@ -137,7 +137,7 @@ test('the office enters an opening due, a charge and a post-dated cheque, and me
   await press(page, 'Add entry');
   await checkScreen(page, 'add-entry');
   await press(page, 'Close');
-  await add('Opening due', {'Bill number': 'OLD/17', Amount: '1,84,000'}, () =>
+  await add('Opening due', {'Bill number': 'OLD/17', 'Amount with GST': '1,84,000'}, () =>
     checkScreen(page, 'opening-due'),
   );
   await row(page, 'OLD/17').click();
@@ -147,9 +147,11 @@ test('the office enters an opening due, a charge and a post-dated cheque, and me
   await submit(page, 'Reverse');
   await expect(balanceOf(page)).toHaveText('₹0');
 
-  await add('Opening due', {'Bill number': 'OLD/17', Amount: '18,400'});
-  await add('Charge', {Amount: '350', Reason: 'Freight'}, () => checkScreen(page, 'charge'));
-  await add('Credit note', {Amount: '400', Reason: 'Rate difference'}, () =>
+  await add('Opening due', {'Bill number': 'OLD/17', 'Amount with GST': '18,400'});
+  await add('Charge', {'Amount with GST': '350', Reason: 'Freight'}, () =>
+    checkScreen(page, 'charge'),
+  );
+  await add('Credit note', {'Amount with GST': '400', Reason: 'Rate difference'}, () =>
     pick(page, 'Against bill', 'OLD/17'),
   );
   await press(page, 'Record payment');

@@ -68,7 +68,7 @@ test('after a part payment, a bounced cheque and a return, every figure agrees',
     await row(office, 'Return of goods').click();
     await pick(office, 'Delivered order', `Order ${order.number}`);
     await field(office, 'Goods returned, before GST').fill('11000');
-    await field(office, 'Amount').fill('1180');
+    await field(office, 'Amount with GST').fill('1180');
     await field(office, 'Reason').fill('Two sets damaged');
     await press(office, 'Save');
     await expect(office.getByText('At most ₹10,000 of this order')).toBeVisible();

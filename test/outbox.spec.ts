@@ -2,6 +2,7 @@ import {atOnce} from '../server/test/support/client.ts';
 import {dayFromToday} from '../server/test/support/company.ts';
 import {addBatch, scan} from '../server/test/support/packs.ts';
 import {
+  addPhoto,
   checkScreen,
   expect,
   openOutbox,

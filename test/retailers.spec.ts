@@ -30,7 +30,7 @@ test('a shop onboarded from a contact is rejected, corrected and approved, and p
   const phone = await openAs(salesman);
   const pickContact = async name => {
     await press(phone, 'Pick from contacts');
-    await openRow(phone.getByRole('dialog', {name: 'Contacts'}), name);
+    await row(phone.getByRole('dialog', {name: 'Contacts'}), name).click();
   };
 
   await press(phone, 'Onboard retailer');

@@ -8,7 +8,7 @@ const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const GAP = 12;
 
 async function accessFaults(page) {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const {violations} = await page.evaluate(
     runOnly => window.axe.run({runOnly, preload: false, resultTypes: ['violations']}),
     WCAG_AA,

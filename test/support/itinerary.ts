@@ -34,7 +34,7 @@ export const itinerary = {
 };
 
 /** These show what is on the device, so they have no failure to show. */
-const SELF_SUFFICIENT = /^(cart|scan|new-claim|manage|spreadsheets|profile|outbox)$/;
+const SELF_SUFFICIENT = /^(.*cart|scan|new-claim|manage|spreadsheets|profile|outbox)$/;
 
 /** A record of this user's to open `path` with. */
 async function recordFor(path, user, admin) {

@@ -14,7 +14,7 @@ function wordsIn(answer) {
 /** Moves about a signed-in page without restarting the app, and reads what it shows. */
 export class Tourist {
   underWay = new Set();
-  recordWords = new Set(['Brakeline', 'English']);
+  recordWords = new Set(['Brakeline', 'English', 'Excel']);
 
   constructor(page, profile) {
     this.page = page;
@@ -63,7 +63,10 @@ export class Tourist {
 
   /** Everything that the screen says or reads out, in that language. */
   async read(language) {
-    const speak = code => this.page.evaluate(to => void window.i18n.changeLanguage(to), code);
+    const speak = code =>
+      this.page.evaluate(async to => {
+        await window.i18n.changeLanguage(to);
+      }, code);
     await speak(language);
     await expect(this.page.locator('html')).toHaveAttribute('lang', language);
     await this.drawn();
