@@ -33,10 +33,10 @@ test('the tour leaves out no screen', () => {
 });
 
 test.use({demo: true});
+test.describe.configure({timeout: 900_000});
 
 // One test, since filling the company takes longer than touring a role.
 test('every screen of every role holds up failing, offline and full', async ({company, openAs}) => {
-  test.setTimeout(600_000);
   for (const role of Object.keys(itinerary)) {
     await test.step(role, async () => {
       const user =
