@@ -9,10 +9,10 @@ import type {Attempt} from '../use-import';
 import {ChangeList} from './change-list';
 import {FaultList} from './fault-list';
 
-function Counts({report: {created, updated, unchanged, total}}: {report: ImportReport}) {
+function Counts({report: {created, updated, unchanged}}: {report: ImportReport}) {
   const {t} = useTranslation();
   return (
-    <Grid wideColumns={total === null ? 3 : 4}>
+    <Grid wideColumns={3}>
       <StatCard
         icon="plus"
         tone="success"
@@ -31,9 +31,6 @@ function Counts({report: {created, updated, unchanged, total}}: {report: ImportR
         label={t('imports.unchanged')}
         value={formatCount(unchanged)}
       />
-      {total !== null && (
-        <StatCard icon="sigma" label={t('imports.total')} value={formatRupees(total)} />
-      )}
     </Grid>
   );
 }
@@ -82,6 +79,9 @@ export function Findings({attempt}: {attempt: Attempt}) {
   return (
     <>
       <Counts report={report} />
+      {report.total !== null && (
+        <StatCard icon="sigma" label={t('imports.total')} value={formatRupees(report.total)} />
+      )}
       {step === 'checked' && report.total !== null && report.created > 0 && (
         <Notice tone="warning" message={t('imports.checkTotal')} />
       )}
