@@ -54,6 +54,17 @@ describe('migrating', () => {
     ).toEqual([{count: '1'}]);
   });
 
+  test("closes the database to the cluster's other users", async () => {
+    const url = await newDatabase();
+    await migrate(url);
+    expect(
+      await sql(
+        url,
+        `select has_database_privilege('public', current_database(), 'connect') as open`,
+      ),
+    ).toEqual([{open: false}]);
+  });
+
   test("is asked for after another release's, and takes back that one's grants", async () => {
     const url = await newDatabase(inject('templateUrl'));
     await sql(

@@ -97,3 +97,14 @@ test('the rules of an account hold for its row', async () => {
     [14, 'not_one_of'],
   ]);
 });
+
+test('replacing an e-mail address ends its sign-ins, and other changes do not', async () => {
+  const user = await company.addUser('mechanic', {email: 'mistyped@example.test'});
+  const rename = email =>
+    run(csv([HEADINGS, ['Mechanic', 'Salim Khan', user.phone, 'Central', '', email]]));
+
+  await rename('');
+  expect((await user.get('/me')).name).toBe('Salim Khan');
+  await rename('salim@example.test');
+  await expect(user.get('/me')).rejects.toMatchObject({status: 401});
+});

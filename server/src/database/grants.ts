@@ -20,6 +20,11 @@ export const createRoles = databaseRoles
   )
   .join('\n');
 
+/** The owner of another installation on the cluster holds the same roles, and must stay out. */
+export const closeToOthers = `do $$ begin
+  execute format('revoke connect on database %I from public', current_database());
+end $$;`;
+
 /** Grants each role exactly the commands, and columns, that it has a policy for. */
 export function grantsFromPolicies(): string {
   const casing = new CasingCache('snake_case');

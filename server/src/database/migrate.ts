@@ -7,7 +7,7 @@ import {Logger, runMigrations as migrateJobQueue} from 'graphile-worker';
 import pg from 'pg';
 import {SetupError} from '../platform/settings.ts';
 import {postgresError} from './errors.ts';
-import {createRoles, grantsFromPolicies} from './grants.ts';
+import {closeToOthers, createRoles, grantsFromPolicies} from './grants.ts';
 import {routines} from './routines.ts';
 
 const INSUFFICIENT_PRIVILEGE = '42501';
@@ -38,7 +38,7 @@ async function connected<Result>(
 }
 
 async function addRoles(client: pg.Client): Promise<void> {
-  await client.query(createRoles).catch((error: Error) => {
+  await client.query(createRoles + closeToOthers).catch((error: Error) => {
     if (postgresError(error)?.code !== INSUFFICIENT_PRIVILEGE) throw error;
     throw new SetupError(
       `The database's roles cannot be set up: ${error.message}. See docs/operations.md.`,

@@ -105,6 +105,9 @@ export async function updateUser({db}: Transaction, id: string, changes: Partial
     .where(and(eq(users.id, id), isNull(users.erasedAt)));
 }
 
+export const findEmails = ({db}: Transaction, ids: string[]) =>
+  db.select({id: users.id, email: users.email}).from(users).where(isAnyOf(users.id, ids));
+
 export const endSignIns = (tx: Transaction, userId: string) =>
   tx.asSystem(async () => {
     // Codes first: that waits for a sign-in which is spending one, and whose session then goes too.

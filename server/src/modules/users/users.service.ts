@@ -23,6 +23,7 @@ import {
 } from './account-rules.ts';
 import {
   endSignIns,
+  findEmails,
   findUser,
   insertUser,
   listUsers,
@@ -130,6 +131,13 @@ export class UsersService {
     // A new salesman must be stored before the retailers who name him.
     rows.sort((one, other) => Number(other.role === 'salesman') - Number(one.role === 'salesman'));
     await lockAccounts(tx);
+    const before = await findEmails(
+      tx,
+      users.map(({id}) => id),
+    );
     await upsertUsers(tx, rows);
+    const emailOf = new Map(users.map(({id, email}) => [id, email]));
+    for (const {id, email} of before)
+      if (email && email !== emailOf.get(id)) await endSignIns(tx, id);
   }
 }
