@@ -1,4 +1,10 @@
+import {searchWords} from '@brakeline/contract';
 import {and, eq, gte, lte, type SQL, type SQLWrapper, sql} from 'drizzle-orm';
+
+export function likePatterns(q = ''): string[] | undefined {
+  const patterns = searchWords(q).map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return patterns.length > 0 ? patterns : undefined;
+}
 
 // Each of these is no condition at all when its value was not given.
 

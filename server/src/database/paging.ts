@@ -1,8 +1,9 @@
-import {type Page, type Paging, searchWords} from '@brakeline/contract';
+import type {Page, Paging} from '@brakeline/contract';
 import {and, asc, desc, type SQL, type SQLWrapper, sql} from 'drizzle-orm';
 import type {PgSelect} from 'drizzle-orm/pg-core';
 import {Refusal} from '../platform/refusal.ts';
 import {postgresError} from './errors.ts';
+import {likePatterns} from './filters.ts';
 import {prepared, type Slots} from './prepared.ts';
 import type {Db, Transaction} from './transaction.ts';
 
@@ -13,11 +14,6 @@ const DATA_EXCEPTION = '22';
 export const writeCursor = (values: unknown[]) =>
   Buffer.from(values.join('\0')).toString('base64url');
 const readCursor = (cursor: string) => Buffer.from(cursor, 'base64url').toString().split('\0');
-
-function likePatterns(q = ''): string[] | undefined {
-  const patterns = searchWords(q).map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return patterns.length > 0 ? patterns : undefined;
-}
 
 type RowOf<Query extends PgSelect> = Query['_']['result'][number];
 

@@ -1,11 +1,12 @@
 import type {CollectionFilters, DuesFilters} from '@brakeline/contract';
 import {desc, eq, gt, lt, or, type SQL, type SQLWrapper, sql} from 'drizzle-orm';
-import {equals, matches} from '../../database/filters.ts';
+import {equals, isAnyOf, matches} from '../../database/filters.ts';
 import {paged} from '../../database/paging.ts';
 import {prepared, type Slots} from '../../database/prepared.ts';
 import {followUps, openItems, users} from '../../database/schema/index.ts';
 import type {Db} from '../../database/transaction.ts';
 import {ageingSums, daysLate} from '../ledger/open-items.queries.ts';
+import {type OfShops, searchedByShop} from '../trade/shop-search.queries.ts';
 
 interface Today {
   today: string;
@@ -56,19 +57,25 @@ const owed = orZero(sql`owed`);
 const overdue = orZero(sql`overdue`);
 const dueToday = sql<boolean>`(due_today is true)`;
 
-export const listDues = paged({
-  select(db, {today}: Slots<DuesFilters & Today>) {
-    const {dues, columns} = debtors(db, today);
-    return db.select(columns).from(users).innerJoin(dues, eq(dues.retailerId, users.id)).$dynamic();
-  },
-  where: ({q, regionId, lateBy}) => [
-    matches(users.searchKey, q),
-    equals(users.regionId, regionId),
-    lateBy && sql`most_days_late > ${lateBy}`,
-  ],
-  orderBy: {owed, retailerId: users.id},
-  descending: true,
-});
+export const listDues = searchedByShop(
+  paged({
+    select(db, {today}: Slots<DuesFilters & Today & OfShops>) {
+      const {dues, columns} = debtors(db, today);
+      return db
+        .select(columns)
+        .from(users)
+        .innerJoin(dues, eq(dues.retailerId, users.id))
+        .$dynamic();
+    },
+    where: ({shopIds, regionId, lateBy}) => [
+      shopIds && isAnyOf(sql`dues.retailer_id`, shopIds),
+      equals(users.regionId, regionId),
+      lateBy && sql`most_days_late > ${lateBy}`,
+    ],
+    orderBy: {owed, retailerId: users.id},
+    descending: true,
+  }),
+);
 
 export const listCollections = paged({
   select(db, {today}: Slots<CollectionFilters & Today>) {

@@ -1,12 +1,13 @@
 import {type ById, limits, type PaymentFilters, type PaymentStatus} from '@brakeline/contract';
 import {and, desc, eq, getTableColumns, ne, notExists, type SQLWrapper, sql} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
-import {equals, matches, within} from '../../database/filters.ts';
+import {equals, isAnyOf, within} from '../../database/filters.ts';
 import {paged} from '../../database/paging.ts';
 import {prepared, type Slots} from '../../database/prepared.ts';
 import {bills, ledgerEntries, payments, users} from '../../database/schema/index.ts';
 import type {Db, Transaction} from '../../database/transaction.ts';
 import {insertInto} from '../../database/writes.ts';
+import {type OfShops, searchedByShop} from '../trade/shop-search.queries.ts';
 
 const REPEAT_DAYS = sql`3`;
 
@@ -43,18 +44,20 @@ const selectPayments = (db: Db) =>
     .leftJoin(bills, eq(bills.id, payments.billId))
     .$dynamic();
 
-export const listPayments = paged({
-  select: selectPayments,
-  where: (filters: Slots<PaymentFilters>) => [
-    matches(users.searchKey, filters.q),
-    equals(payments.retailerId, filters.retailerId),
-    equals(payments.regionId, filters.regionId),
-    equals(payments.status, filters.status),
-    within(payments.paidOn, filters),
-  ],
-  orderBy: {createdAt: payments.createdAt, id: payments.id},
-  descending: true,
-});
+export const listPayments = searchedByShop(
+  paged({
+    select: selectPayments,
+    where: (filters: Slots<PaymentFilters & OfShops>) => [
+      filters.shopIds && isAnyOf(payments.retailerId, filters.shopIds),
+      equals(payments.retailerId, filters.retailerId),
+      equals(payments.regionId, filters.regionId),
+      equals(payments.status, filters.status),
+      within(payments.paidOn, filters),
+    ],
+    orderBy: {createdAt: payments.createdAt, id: payments.id},
+    descending: true,
+  }),
+);
 
 export const findPayment = prepared((db, {id}: Slots<ById>) =>
   selectPayments(db).where(eq(payments.id, id)),

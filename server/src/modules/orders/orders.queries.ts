@@ -1,6 +1,6 @@
 import type {ById, OrderFilters, OrderStatus, Paise} from '@brakeline/contract';
 import {and, eq, getTableColumns, sql} from 'drizzle-orm';
-import {equals, matches, within} from '../../database/filters.ts';
+import {equals, isAnyOf, within} from '../../database/filters.ts';
 import {paged} from '../../database/paging.ts';
 import {prepared, type Slots} from '../../database/prepared.ts';
 import {
@@ -13,6 +13,7 @@ import {
 } from '../../database/schema/index.ts';
 import type {Db, Transaction} from '../../database/transaction.ts';
 import {insertInto} from '../../database/writes.ts';
+import {type OfShops, searchedByShop} from '../trade/shop-search.queries.ts';
 
 export type OrderRow = typeof orders.$inferSelect;
 
@@ -29,20 +30,22 @@ type OrderSearch = Omit<OrderFilters, 'status'> & {
   otherThan?: OrderStatus;
 };
 
-export const listOrders = paged({
-  select: selectOrders,
-  where: (filters: Slots<OrderSearch>) => [
-    matches(users.searchKey, filters.q),
-    equals(orders.number, filters.number),
-    equals(orders.retailerId, filters.retailerId),
-    equals(orders.regionId, filters.regionId),
-    equals(orders.status, filters.status),
-    filters.otherThan && sql`${orders.status} <> ${filters.otherThan}`,
-    within(orders.placedOn, filters),
-  ],
-  orderBy: {number: orders.number},
-  descending: true,
-});
+export const listOrders = searchedByShop(
+  paged({
+    select: selectOrders,
+    where: (filters: Slots<OrderSearch & OfShops>) => [
+      filters.shopIds && isAnyOf(orders.retailerId, filters.shopIds),
+      equals(orders.number, filters.number),
+      equals(orders.retailerId, filters.retailerId),
+      equals(orders.regionId, filters.regionId),
+      equals(orders.status, filters.status),
+      filters.otherThan && sql`${orders.status} <> ${filters.otherThan}`,
+      within(orders.placedOn, filters),
+    ],
+    orderBy: {number: orders.number},
+    descending: true,
+  }),
+);
 
 export const findOrder = prepared((db, {id}: Slots<ById>) =>
   selectOrders(db).where(eq(orders.id, id)),
