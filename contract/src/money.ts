@@ -23,8 +23,9 @@ function readAmount(typed: string): Paise | ProblemCode {
 
 /** `123450` → `1234.50` */
 export function toDecimal(paise: Paise): string {
-  const digits = String(Math.abs(paise)).padStart(3, '0');
-  return `${paise < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
+  const size = Math.abs(paise);
+  const fraction = size % 100;
+  return `${paise < 0 ? '-' : ''}${(size - fraction) / 100}.${fraction < 10 ? '0' : ''}${fraction}`;
 }
 
 /** `12345650` → `₹1,23,456.50`; whole rupees drop the paise. */

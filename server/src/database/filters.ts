@@ -10,8 +10,12 @@ export function likePatterns(q = ''): string[] | undefined {
 
 export const equals = (column: SQLWrapper, slot?: SQL) => slot && eq(column, slot);
 
-/** `q` is the slot that `paged` makes of a search text. */
-export const matches = (searchKey: SQLWrapper, q?: SQL) => q && sql`${searchKey} like all(${q})`;
+/**
+ * `q` is the slot that `paged` makes of a search text. The planner expects a bare LIKE to match
+ * almost nothing, and would read every row where it can stop at a full page.
+ */
+export const matches = (searchKey: SQLWrapper, q?: SQL) =>
+  q && sql`coalesce(${searchKey} like all(${q}), false)`;
 
 export const within = (day: SQLWrapper, {from, to}: {from?: SQL | string; to?: SQL | string}) =>
   and(from ? gte(day, from) : undefined, to ? lte(day, to) : undefined);

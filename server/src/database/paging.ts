@@ -1,4 +1,4 @@
-import type {Page, Paging} from '@brakeline/contract';
+import {limits, type Page, type Paging} from '@brakeline/contract';
 import {and, asc, desc, type SQL, type SQLWrapper, sql} from 'drizzle-orm';
 import type {PgSelect} from 'drizzle-orm/pg-core';
 import {Refusal} from '../platform/refusal.ts';
@@ -8,6 +8,8 @@ import {prepared, type Slots} from './prepared.ts';
 import type {Db, Transaction} from './transaction.ts';
 
 const DEFAULT_PAGE_SIZE = 50;
+/** PostgreSQL plans afresh on every call when the limit is a parameter, so these are written in. */
+const PLANNED_SIZES = [20, DEFAULT_PAGE_SIZE, limits.pageSize];
 const DATA_EXCEPTION = '22';
 
 // No stored text holds a NUL, so it can part a cursor's values.
@@ -32,13 +34,15 @@ export function paged<Filters extends object, Query extends PgSelect>(list: List
   const lastSeen = fields.map((_field, index) => sql.placeholder(`last${index}`));
   const afterLastSeen = sql`${columns} ${sql.raw(list.descending ? '<' : '>')} ${lastSeen}`;
 
-  const read = prepared((db, slots: Slots<Filters>) =>
-    list
-      .select(db, slots)
-      .where(and(...list.where(slots), 'last0' in slots ? afterLastSeen : undefined))
-      .orderBy(...columns.map(list.descending ? desc : asc))
-      .limit(sql.placeholder('limit')),
-  );
+  const readUpTo = (rows: number) =>
+    prepared((db, slots: Slots<Filters>) =>
+      list
+        .select(db, slots)
+        .where(and(...list.where(slots), 'last0' in slots ? afterLastSeen : undefined))
+        .orderBy(...columns.map(list.descending ? desc : asc))
+        .limit(rows),
+    );
+  const readers = new Map<number, ReturnType<typeof readUpTo>>();
 
   return async (
     tx: Transaction,
@@ -48,11 +52,13 @@ export function paged<Filters extends object, Query extends PgSelect>(list: List
     const last = cursor ? readCursor(cursor) : [];
     if (cursor && last.length !== fields.length) throw new Refusal('bad_cursor');
 
+    const size = PLANNED_SIZES.find(planned => planned >= limit) ?? limit;
+    const read = readers.get(size) ?? readUpTo(size + 1);
+    readers.set(size, read);
     const rows = await read(tx, {
       ...request,
       ...Object.fromEntries(last.map((value, index) => [`last${index}`, value])),
       q: likePatterns(request.q),
-      limit: limit + 1,
     }).catch((error: unknown) => {
       const unreadable = cursor && postgresError(error)?.code?.startsWith(DATA_EXCEPTION);
       throw unreadable ? new Refusal('bad_cursor') : error;

@@ -44,5 +44,6 @@ export const findOffers = prepared(
         prices,
         and(eq(prices.productId, products.id), eq(prices.regionId, regionId), products.active),
       )
-      .where(isAnyOf(products.id, productIds)),
+      // The sub-select hides the list's length, which would have each call planned afresh.
+      .where(isAnyOf(products.id, sql`(select ${productIds}::uuid[])::uuid[]`)),
 );
