@@ -157,6 +157,17 @@ test('an order goes from the cart to delivery, and is ordered again', async ({co
   await expect(shown(shop)).toContainText(/Cancelled.*Ordered twice/);
 });
 
+test('scrolling reaches the last part of a long catalogue', async ({company, openAs}) => {
+  for (let number = 100; number <= 220; number++)
+    await company.addPart({partNumber: `DP-${number}`});
+  const shop = await openAs(await company.addRetailer());
+  await shop.getByText('DP-100').hover();
+  await expect(async () => {
+    await shop.mouse.wheel(0, 10_000);
+    await expect(shop.getByText('DP-220')).toBeVisible({timeout: 500});
+  }).toPass();
+});
+
 test('without a salesman the cart cannot be sent, and says why', async ({company, openAs}) => {
   await company.addPart({partNumber: 'DP-1042'});
   const shop = await openAs(await company.addUser('retailer'));

@@ -5,13 +5,13 @@ import {fileURLToPath} from 'node:url';
 import {build} from 'vite';
 
 /** Builds the dev browser entry once for the whole run, and gives its clean-up. */
-export default async function buildApp() {
+export default async function buildApp({minify = false} = {}) {
   const outDir = await mkdtemp(path.join(tmpdir(), 'brakeline-app-'));
   await build({
     configFile: fileURLToPath(new URL('../../dev/app/vite.config.mts', import.meta.url)),
     logLevel: 'error',
-    // Unminified, so that a page error names its function.
-    build: {outDir, minify: false},
+    // Journeys leave it unminified, so that a page error names its function.
+    build: {outDir, minify},
   });
   process.env.JOURNEY_APP_FOLDER = outDir;
   return () => rm(outDir, {recursive: true});

@@ -103,6 +103,7 @@ export function ListBody<Item>({
         }
         onEndReached={() => list.loadMore()}
         onEndReachedThreshold={1}
+        drawDistance={200}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={showNewItems}
         keyboardShouldPersistTaps="handled"

@@ -1,8 +1,11 @@
-import {useEffect, useEffectEvent, useMemo, useSyncExternalStore} from 'react';
+import {useEffect, useEffectEvent, useMemo, useState, useSyncExternalStore} from 'react';
 import type {CatalogueSearch} from '../sync/catalogue-index';
 import {useData} from './use-data';
 import {useRefreshing} from './use-refreshing';
 import {useUser} from './use-session';
+
+/** A list lays out every item that it is given, so it gets the matches a few screens at a time. */
+const PARTS_AT_A_TIME = 50;
 
 /** A salesman names the shop that he is buying for. */
 interface Buyer {
@@ -20,16 +23,17 @@ export function useCatalogue({regionId, retailerId}: Buyer, {q, category}: Catal
   useEffect(() => {
     void catalogue.refresh(retailerId);
   }, [catalogue, retailerId]);
+  const [shown, setShown] = useState({q, category, count: PARTS_AT_A_TIME});
+  const limit = shown.q === q && shown.category === category ? shown.count : PARTS_AT_A_TIME;
   return {
-    items: useMemo(() => parts?.search({q, category}), [parts, q, category]),
+    items: useMemo(() => parts?.search({q, category}, limit), [parts, q, category, limit]),
     categories: parts?.categories ?? [],
     find: (productId: string) => parts?.find(productId),
     /** Set once the whole catalogue is here. Only then does a part that is missing mean withdrawn. */
     pricesAsOf: edition?.asOf,
     error,
     loadingMore: busy && !!parts && !edition,
-    // The rest arrives by itself.
-    loadMore() {},
+    loadMore: () => setShown({q, category, count: limit + PARTS_AT_A_TIME}),
     ...useRefreshing(() => catalogue.refresh(retailerId), busy),
   };
 }

@@ -25,12 +25,15 @@ export class CatalogueIndex {
       size: entries.length,
       categories: Array.from(this.categoryNames).sort(),
       find: (productId: string) => this.entries.get(productId)?.part,
-      search({q = '', category}: CatalogueSearch) {
+      search({q = '', category}: CatalogueSearch, limit = Infinity) {
         const words = searchWords(q);
-        return entries
-          .filter(({part}) => !category || part.category === category)
-          .filter(({key}) => words.every(word => key.includes(word)))
-          .map(({part}) => part);
+        const found: CatalogueItem[] = [];
+        for (const {part, key} of entries) {
+          if (found.length === limit) break;
+          const inCategory = !category || part.category === category;
+          if (inCategory && words.every(word => key.includes(word))) found.push(part);
+        }
+        return found;
       },
     };
   }

@@ -22,7 +22,8 @@ const cacheKeys = () =>
 const cached = (key: string) => sessionStorage.getItem(CACHE_PREFIX + key);
 
 export const tabCache: KeyValueStorage = {
-  getItem: async key => cached(key),
+  // Waits a turn, so that the page is drawn between the chunks of a large catalogue.
+  getItem: key => new Promise(resolve => setTimeout(resolve)).then(() => cached(key)),
   async setItem(key, value) {
     const needed = cacheKeys()
       .filter(other => other !== key)
