@@ -7,13 +7,13 @@ import {
   openTab,
   pickDay,
   press,
+  screen,
   screenTitle,
+  sheet,
   tab,
   test,
 } from './support/index.ts';
 
-const shown = page => page.getByRole('main');
-const sheet = page => page.getByRole('dialog');
 const toast = (page, text) => page.getByRole('status').filter({hasText: text});
 const expectUnread = (page, count) =>
   expect(tab(page, 'News')).toHaveAccessibleName(count ? new RegExp(`\\b${count}\\b`) : 'News');
@@ -43,22 +43,22 @@ test('a dispatch reaches the retailer as a push, which opens the order', async (
   await press(sheet(admin), 'Dispatch');
 
   await toast(retailer, dispatched).click();
-  await expect(shown(retailer)).toContainText('LR 552 019');
+  await expect(screen(retailer)).toContainText('LR 552 019');
   await press(retailer, 'Back');
   await expectUnread(retailer, 2);
 
   const salesman = await openAs(shop.salesman, {path: 'news', ...withPush(company)});
-  await expect(shown(salesman).getByText('· New')).toHaveCount(3);
+  await expect(screen(salesman).getByText('· New')).toHaveCount(3);
   await expectUnread(salesman, 0);
   await checkScreen(salesman, 'news-updates');
   await press(salesman, /Payment of ₹4,000 verified/);
   await expect(screenTitle(salesman)).toHaveText('Payment');
   await press(salesman, 'Back');
-  await expect(shown(salesman).getByText('· New')).toHaveCount(3);
+  await expect(screen(salesman).getByText('· New')).toHaveCount(3);
   await openTab(salesman, 'Collections');
   await openTab(salesman, 'News');
-  await expect(shown(salesman)).toContainText(dispatched);
-  await expect(shown(salesman).getByText('· New')).toHaveCount(0);
+  await expect(screen(salesman)).toContainText(dispatched);
+  await expect(screen(salesman).getByText('· New')).toHaveCount(0);
 
   await admin.goto('/dev/push');
   await press(admin, 'New order');
@@ -78,10 +78,10 @@ test('a broadcast to mechanics is seen by mechanics and not by retailers', async
   await admin.getByLabel('Title').fill('Scan before you fit');
   await admin.getByLabel('Message').fill('Copies of our packs have been seen in the market.');
   await press(admin, 'Send announcement');
-  await expect(shown(admin)).toContainText('Fill this in.');
+  await expect(screen(admin)).toContainText('Fill this in.');
   await admin.getByRole('checkbox', {name: 'Mechanics'}).click();
   await admin.getByRole('switch', {name: 'Also send a push'}).click();
-  await expect(shown(admin)).toContainText('It reaches 1 person. A push goes to 1.');
+  await expect(screen(admin)).toContainText('It reaches 1 person. A push goes to 1.');
   await checkScreen(admin, 'broadcast');
   await press(admin, 'Send announcement');
   await expect(sheet(admin)).toContainText('It reaches 1 person.');
@@ -90,10 +90,10 @@ test('a broadcast to mechanics is seen by mechanics and not by retailers', async
 
   await toast(mechanic, 'Scan before you fit').click();
   await expect(screenTitle(mechanic)).toHaveText('News');
-  await expect(shown(mechanic)).toContainText('Copies of our packs');
+  await expect(screen(mechanic)).toContainText('Copies of our packs');
   await Promise.all([mechanic.waitForResponse('**/push-registration'), press(mechanic, 'Profile')]);
-  await expect(shown(mechanic)).toContainText('Push notifications');
-  await expect(shown(mechanic)).not.toContainText('Push is not set up');
+  await expect(screen(mechanic)).toContainText('Push notifications');
+  await expect(screen(mechanic)).not.toContainText('Push is not set up');
   await expect(admin.getByLabel('Title')).toHaveValue('');
   await admin.getByText('Mechanics · All regions · With push').scrollIntoViewIfNeeded();
   await checkScreen(admin, 'broadcast-sent');
@@ -101,15 +101,15 @@ test('a broadcast to mechanics is seen by mechanics and not by retailers', async
   const retailer = await openAs(shop);
   await retailer.clock.install();
   await openTab(retailer, 'News');
-  await expect(shown(retailer)).toContainText('Nothing here yet');
+  await expect(screen(retailer)).toContainText('Nothing here yet');
   await checkScreen(retailer, 'news-empty');
 
   await broadcast(company, {title: 'Stock-taking', roles: ['retailer'], push: false});
   await retailer.clock.fastForward(31_000);
-  await expect(shown(retailer)).toContainText('Stock-taking');
-  await expect(shown(retailer)).not.toContainText('Scan before you fit');
+  await expect(screen(retailer)).toContainText('Stock-taking');
+  await expect(screen(retailer)).not.toContainText('Scan before you fit');
   await retailer.goto('profile');
-  await expect(shown(retailer)).toContainText('Push is not set up');
+  await expect(screen(retailer)).toContainText('Push is not set up');
 });
 
 test('a campaign goes from draft to banner, and is withdrawn', async ({company, openAs}) => {
@@ -135,18 +135,18 @@ test('a campaign goes from draft to banner, and is withdrawn', async ({company, 
   await press(admin, 'Done');
   await press(admin, 'Save draft');
   await expect(sheet(admin)).toBeHidden();
-  await expect(shown(admin)).toContainText('· Central');
+  await expect(screen(admin)).toContainText('· Central');
   await checkScreen(admin, 'campaigns');
   await press(admin, 'Submit');
   await expect(admin.getByRole('button', {name: 'Withdraw'})).toBeVisible();
 
   await press(admin, 'Back');
   await openTab(admin, 'Approvals');
-  await expect(shown(admin)).toContainText('Ceramic disc pads are here');
+  await expect(screen(admin)).toContainText('Ceramic disc pads are here');
   await checkScreen(admin, 'campaign-approvals');
   await press(admin, 'Approve');
   await press(admin, 'See all campaigns');
-  await expect(shown(admin)).toContainText('Live');
+  await expect(screen(admin)).toContainText('Live');
 
   const retailer = await openAs(shop);
   await expectUnread(retailer, 1);
@@ -158,7 +158,7 @@ test('a campaign goes from draft to banner, and is withdrawn', async ({company, 
   await press(sheet(admin), 'Withdraw');
   await expect(admin.getByRole('button', {name: 'Submit'})).toBeVisible();
   await retailer.getByRole('radio', {name: 'Offers'}).click();
-  await expect(shown(retailer)).toContainText('Offers appear here while they run.');
+  await expect(screen(retailer)).toContainText('Offers appear here while they run.');
 });
 
 test('a recall notice leads a mechanic to the packs that he scanned', async ({company, openAs}) => {
@@ -170,9 +170,9 @@ test('a recall notice leads a mechanic to the packs that he scanned', async ({co
   const mechanic = await openAs(fitter);
   await expectUnread(mechanic, 1);
   await openTab(mechanic, 'News');
-  await expect(shown(mechanic)).toContainText('Do not fit it.');
+  await expect(screen(mechanic)).toContainText('Do not fit it.');
   await checkScreen(mechanic, 'news-recall');
   await press(mechanic, new RegExp(`Recall of ${batch.part.partNumber}`));
   await expect(screenTitle(mechanic)).toHaveText('Recalled packs');
-  await expect(shown(mechanic)).toContainText(batch.part.partNumber);
+  await expect(screen(mechanic)).toContainText(batch.part.partNumber);
 });

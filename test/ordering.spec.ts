@@ -245,5 +245,6 @@ test('a salesman books a market without signal, and confirms the order whose pri
   await openOutbox(page);
   await press(page, 'Review changes');
   await submit(page, 'Confirm order');
+  await expect(page.getByText('It has reached the company.')).toBeVisible();
   expect((await salesman.all('/orders')).map(({total}) => total)).toEqual(['550.00', '600.00']);
 });

@@ -36,7 +36,7 @@ export const itinerary = {
 /** These show what is on the device, so they have no failure to show. */
 const SELF_SUFFICIENT = /^(.*cart|scan|new-claim|manage|spreadsheets|profile|outbox)$/;
 
-/** A record of this user's to open `path` with. */
+/** The id with which this user can open `path`. */
 async function recordFor(path, user, admin) {
   const first = async (list, filters) => (await user.get(list, filters)).items[0];
   const [area] = path.split('/');

@@ -1,5 +1,5 @@
-import type {ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
+import {ScrollView, useWindowDimensions, View, type ViewProps} from 'react-native';
 import {i18n} from '../i18n';
 import {useWide} from '../theme';
 import {formatCount} from '../utils/numbers';
@@ -33,15 +33,25 @@ interface ChipProps {
   icon?: IconName;
   role?: 'button' | 'radio' | 'checkbox';
   onPress(): void;
+  onLayout?: ViewProps['onLayout'];
 }
 
-export function Chip({label, count, selected = false, icon, role = 'button', onPress}: ChipProps) {
+export function Chip({
+  label,
+  count,
+  selected = false,
+  icon,
+  role = 'button',
+  onPress,
+  onLayout,
+}: ChipProps) {
   const tone = selected ? 'on-brand' : 'muted';
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}
+      onLayout={onLayout}
       className="min-h-11 max-w-72 justify-center rounded-full py-1">
       <View
         className={`min-h-9 flex-row items-center gap-1 rounded-full px-4 ${selected ? 'bg-brand' : 'bg-track'}`}>
@@ -54,11 +64,17 @@ export function Chip({label, count, selected = false, icon, role = 'button', onP
   );
 }
 
-/** One line of chips that scrolls sideways, out to the screen's edges. */
-export function ChipBar({children}: {children: ReactNode}) {
+/** One line of chips that scrolls sideways, out to the screen's edges, and keeps `centre` in view. */
+export function ChipBar({children, centre = 0}: {children: ReactNode; centre?: number}) {
+  const scroller = useRef<ScrollView>(null);
+  const x = Math.max(0, centre - useWindowDimensions().width / 2);
+  useEffect(() => {
+    scroller.current?.scrollTo({x});
+  }, [x]);
   return (
     <View className="-mx-4 -my-1">
       <ScrollView
+        ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -89,6 +105,7 @@ export function FilterChips<Value>({
 }: FilterChipsProps<Value>) {
   // A mouse cannot drag a line sideways.
   const wraps = useWide() || wrap;
+  const [centres, setCentres] = useState<Record<string, number>>({});
   const group = (
     <View
       role="radiogroup"
@@ -102,10 +119,17 @@ export function FilterChips<Value>({
           count={option.count}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={({nativeEvent: {layout}}) =>
+            setCentres(known => ({...known, [String(option.value)]: layout.x + layout.width / 2}))
+          }
         />
       ))}
     </View>
   );
   if (wrap) return group;
-  return wraps ? <View className="-my-1">{group}</View> : <ChipBar>{group}</ChipBar>;
+  return wraps ? (
+    <View className="-my-1">{group}</View>
+  ) : (
+    <ChipBar centre={centres[String(value)]}>{group}</ChipBar>
+  );
 }

@@ -2,8 +2,6 @@ import type {KeyValueStorage} from '../device/device';
 
 type Entries = Record<string, unknown>;
 
-export type EntryStorage = ReturnType<typeof createEntryStorage>;
-
 /**
  * A redux-persist engine that gives each top-level entry of a slice a key of its own, and touches
  * only the keys of entries that changed. So no value outgrows a key, and neither a failed read nor

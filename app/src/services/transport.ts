@@ -19,8 +19,6 @@ export interface Upload {
   onProgress?(share: number): void;
 }
 
-export type Transport = ReturnType<typeof createTransport>;
-
 /** Makes one request from a route of the contract. It rejects only with a Failure. */
 export function createTransport(device: DataDevice, onReach: (replied: boolean) => void) {
   const http = axios.create({

@@ -9,8 +9,6 @@ import {within} from './within';
 
 const SIGN_OUT_STEPS_MS = 3000;
 
-export type Session = ReturnType<typeof createSession>;
-
 /** Keeps the keychain, the stored profile and the caches to one and the same user. */
 export function createSession(device: DataDevice, client: Client, store: AppStore) {
   const signOutSteps = new Set<() => Promise<unknown>>();

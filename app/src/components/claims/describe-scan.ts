@@ -8,6 +8,6 @@ export function describeScan(scan: LinkedScan) {
   const outcome = i18n.t(`scans.states.${verdictOf(scan)}`);
   return {
     label: product ? `${product.partNumber} · ${outcome}` : outcome,
-    detail: `${formatInstant(scannedAt)} · ${showCode(code)}`,
+    detail: `${showCode(code)}\n${formatInstant(scannedAt)}`,
   };
 }

@@ -29,7 +29,7 @@ export const audit = {
     types: {
       user: ['Account', 'अकाउंट'],
       region: ['Region', 'क्षेत्र'],
-      product: ['Part', 'पार्ट'],
+      product: ['Product', 'पार्ट'],
       price: ['Price', 'रेट'],
       order: ['Order', 'ऑर्डर'],
       bill: ['Bill', 'बिल'],
@@ -129,7 +129,7 @@ export const audit = {
       charge: ['Charge', 'चार्ज'],
       csv: ['Spreadsheet of codes', 'कोड की स्प्रेडशीट'],
       pdf: ['Labels to print', 'छापने के लेबल'],
-      catalogue: ['Parts and prices', 'पार्ट और रेट'],
+      catalogue: ['Products and prices', 'पार्ट और रेट'],
       users: ['Accounts', 'अकाउंट'],
       'opening-dues': ['Opening dues', 'पुराना बकाया'],
       bills: ['Bills', 'बिल'],

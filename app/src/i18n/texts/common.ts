@@ -41,7 +41,7 @@ export const common = {
     failures: {
       offline: [
         'No connection. Check your signal and try again.',
-        'नेटवर्क नहीं है। उसके आने पर फिर कोशिश करें।',
+        'कनेक्शन नहीं है। नेटवर्क देखकर फिर कोशिश करें।',
       ],
       timeout: [
         'The server took too long to answer. Try again.',

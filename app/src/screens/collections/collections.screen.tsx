@@ -43,7 +43,7 @@ export function CollectionsScreen() {
         renderItem={renderItem}
         toolbar={<SearchBar {...search} placeholder={t('collections.search')} />}
         header={
-          totals &&
+          !!totals?.owed &&
           !q && <DuesCard label={t('collections.toCollect')} amount={totals.owed} dues={totals} />
         }
         filterKey={q}

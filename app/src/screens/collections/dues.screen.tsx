@@ -64,7 +64,7 @@ export function DuesScreen({route: {params = {}}}: ScreenProps<'Dues'>) {
       )}
       toolbar={toolbar}
       header={
-        totals &&
+        !!totals?.owed &&
         !q && <DuesCard label={t('collections.toCollect')} amount={totals.owed} dues={totals} />
       }
       filterKey={JSON.stringify(filters)}

@@ -45,7 +45,8 @@ export function AccountApprovals() {
       keyOf={applicant => applicant.id}
       renderItem={applicant => <ApplicantRow applicant={applicant} />}
       empty={{
-        icon: 'account-check-outline',
+        icon: 'check-all',
+        tone: 'success',
         title: t('users.approvals.empty'),
         message: t('users.approvals.emptyHint'),
       }}

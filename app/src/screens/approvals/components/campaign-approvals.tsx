@@ -26,7 +26,8 @@ export function CampaignApprovals() {
       keyOf={campaign => campaign.id}
       wideColumns={2}
       empty={{
-        icon: 'image-multiple-outline',
+        icon: 'check-all',
+        tone: 'success',
         title: t('news.campaigns.noneWaiting'),
         message: t('news.campaigns.noneWaitingHint'),
         action: {

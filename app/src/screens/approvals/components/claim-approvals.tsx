@@ -43,7 +43,8 @@ export function ClaimApprovals() {
         </>
       }
       empty={{
-        icon: 'clipboard-check-outline',
+        icon: 'check-all',
+        tone: 'success',
         title: t(`claims.review.empty.${queue}`),
         message: t('claims.review.emptyHint'),
       }}

@@ -54,7 +54,7 @@ export function MessageCard({kind, title, at, isNew, body, onPress, children}: M
     </View>
   );
   return (
-    <Card flush tone={isNew ? tone : undefined}>
+    <Card flush tone={isNew ? 'accent' : undefined}>
       {onPress ? (
         <Touchable className="rounded-lg" onPress={onPress}>
           {content}
@@ -73,7 +73,10 @@ export function BannerCard({title, at, isNew, imageUrl, endAt}: BannerCardProps)
   const wide = useWide();
   const tone = 'warning';
   return (
-    <Card flush tone={isNew ? tone : undefined} className={`gap-3 p-3 ${wide ? 'flex-row' : ''}`}>
+    <Card
+      flush
+      tone={isNew ? 'accent' : undefined}
+      className={`gap-3 p-3 ${wide ? 'flex-row' : ''}`}>
       <View className={wide ? 'w-96' : ''}>
         <Photo source={imageUrl} label={title} />
       </View>

@@ -28,10 +28,12 @@ export function PerformanceSummary({thisMonth, months, unpaidCommission}: Perfor
         </View>
         {target !== null && <TargetBar target={target} achieved={achieved} />}
       </Card>
-      <Card>
-        <Text variant="strong">{t('commission.performance.sixMonths')}</Text>
-        <BarChart label={t('commission.performance.sixMonths')} bars={bars} />
-      </Card>
+      {bars.some(({value}) => value > 0) && (
+        <Card>
+          <Text variant="strong">{t('commission.performance.sixMonths')}</Text>
+          <BarChart label={t('commission.performance.sixMonths')} bars={bars} />
+        </Card>
+      )}
       <SectionTitle title={t('commission.title')} />
       {unpaidCommission !== 0 && (
         <Card>
