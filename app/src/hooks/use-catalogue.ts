@@ -25,15 +25,18 @@ export function useCatalogue({regionId, retailerId}: Buyer, {q, category}: Catal
   }, [catalogue, retailerId]);
   const [shown, setShown] = useState({q, category, count: PARTS_AT_A_TIME});
   const limit = shown.q === q && shown.category === category ? shown.count : PARTS_AT_A_TIME;
+  const items = useMemo(() => parts?.search({q, category}, limit), [parts, q, category, limit]);
   return {
-    items: useMemo(() => parts?.search({q, category}, limit), [parts, q, category, limit]),
+    items,
     categories: parts?.categories ?? [],
     find: (productId: string) => parts?.find(productId),
     /** Set once the whole catalogue is here. Only then does a part that is missing mean withdrawn. */
     pricesAsOf: edition?.asOf,
     error,
     loadingMore: busy && !!parts && !edition,
-    loadMore: () => setShown({q, category, count: limit + PARTS_AT_A_TIME}),
+    loadMore() {
+      if (items?.length === limit) setShown({q, category, count: limit + PARTS_AT_A_TIME});
+    },
     ...useRefreshing(() => catalogue.refresh(retailerId), busy),
   };
 }
