@@ -9,8 +9,12 @@ const BUILD_MS = 600_000;
 
 /** The same fixtures, on what `npm run build` makes and `npm start` runs. */
 const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from it
-  server: async ({}, provide) => {
+  build: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from it
+    async ({}, provide) => provide(await npmRun(['build'])),
+    {scope: 'worker', timeout: BUILD_MS},
+  ],
+  server: async ({build: _build}, provide) => {
     const server = await startBuiltServer();
     await provide(server);
     await server.stop();
@@ -22,10 +26,6 @@ const test = base.extend({
 
 // One worker runs them all, so that the build is made once.
 test.describe.configure({mode: 'serial'});
-test.beforeAll(async () => {
-  test.setTimeout(BUILD_MS);
-  await npmRun(['build']);
-});
 // A breach of the content security policy is a console error too.
 test.beforeEach(({context, watchErrors}) => watchErrors(context));
 
