@@ -1,6 +1,7 @@
 import {readSheet} from 'read-excel-file/node';
 import {beforeAll, describe, expect, test} from 'vitest';
 import {atOnce} from './support/client.ts';
+import {holdLocks} from './support/locks.ts';
 import {
   CATALOGUE,
   csv,
@@ -182,6 +183,21 @@ test('a dry run previews changes; blank cells and absent columns leave values al
     ['UP-2', '70.00', '90.00'],
   ]);
   expect(await shop.get('/catalogue/version')).not.toMatchObject({version});
+});
+
+test('a blank cell keeps a price that is being changed as the file arrives', async () => {
+  await run(csv([CATALOGUE, pad('RACE-1', 'Central', 100, 200)]));
+  const edit = await holdLocks(
+    company.databaseUrl,
+    `select pg_advisory_xact_lock(hashtextextended('catalogue', 0));
+    update prices set unit_price_paise = 15000 from products
+    where id = product_id and part_number = 'RACE-1'`,
+  );
+  const importing = run(csv([CATALOGUE, pad('RACE-1', 'Central', '', 250)]));
+  await edit.untilWaitedFor();
+  await edit.release();
+  await importing;
+  expect(await onSale('RACE-1')).toEqual([['RACE-1', '150.00', '250.00']]);
 });
 
 test('a file sent several times at once is stored, and audited, once', async () => {

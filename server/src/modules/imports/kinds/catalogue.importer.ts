@@ -2,6 +2,7 @@ import type {NewPrice, Paise} from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
 import {newId} from '../../../database/ids.ts';
 import type {Actor} from '../../../platform/actor.ts';
+import {lockCatalogue} from '../../catalogue/catalogue-lock.ts';
 import {PricesService} from '../../catalogue/prices.service.ts';
 import type {ProductText} from '../../catalogue/products.queries.ts';
 import {ProductsService} from '../../catalogue/products.service.ts';
@@ -81,6 +82,8 @@ export class CatalogueImporter implements Importer<Columns> {
   ) {}
 
   async plan(actor: Actor, table: Table<ValuesOf<Columns>>): Promise<Plan> {
+    // Blank cells are filled from what is stored, which must not change meanwhile.
+    await lockCatalogue(actor.tx);
     const {tally, parts, listedPrices} = await this.compare(actor, table);
     const products = await productsToSave(table, parts.values());
     const prices = await pricesToSave(table, listedPrices.values());

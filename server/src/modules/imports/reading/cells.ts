@@ -14,8 +14,10 @@ export interface CellType<Value> {
 }
 
 function checked<Value>(rule: z.ZodType<Value>, text: string): Reading<Value> {
-  const {value, problems} = check(rule, text);
-  return problems ? {code: 'invalid', ...problems[0]} : {value};
+  // Being ready to explain a fault makes a check several times slower, and few cells have one.
+  const result = rule.safeParse(text);
+  if (result.success) return {value: result.data};
+  return {code: 'invalid', ...check(rule, text).problems?.[0]};
 }
 
 const DEVANAGARI_ZERO = 0x966;

@@ -4,8 +4,10 @@ const MOST_REMEMBERED = 10_000;
 export function remembering<Result>(work: (text: string) => Result) {
   const results = new Map<string, Result>();
   return (text: string): Result => {
+    const known = results.get(text);
+    if (known !== undefined) return known;
     if (results.size > MOST_REMEMBERED) results.clear();
-    const result = results.get(text) ?? work(text);
+    const result = work(text);
     results.set(text, result);
     return result;
   };

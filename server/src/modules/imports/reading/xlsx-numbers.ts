@@ -8,10 +8,13 @@ export const fromExcelDay = (days: number) =>
   new Date(EXCEL_DAY_ZERO + Math.floor(days) * DAY_MS).toISOString().slice(0, 10);
 
 // Digits past those that Excel keeps are noise in a fraction, and lost in a whole number.
-const plain = (value: number) =>
-  value < 10 ** EXCEL_DIGITS
+function plain(value: number): string {
+  const text = String(value);
+  if (text.length <= EXCEL_DIGITS) return text;
+  return value < 10 ** EXCEL_DIGITS
     ? String(Number(value.toPrecision(EXCEL_DIGITS)))
     : value.toExponential();
+}
 
 /** Turns a number into text, with whatever its format adds to its meaning: a date, zeros, or Tally's Cr. */
 export function numberReader(format: string, from1904: boolean): (value: number) => string {

@@ -1,11 +1,12 @@
+import {Readable} from 'node:stream';
 import {setImmediate} from 'node:timers/promises';
-import {Unzip, type UnzipFile, UnzipInflate} from 'fflate';
+import {createInflateRaw} from 'node:zlib';
+import {Unzip, UnzipPassThrough} from 'fflate';
 import {Parser} from 'saxen';
 import {MOST_UNPACKED_MEGABYTES, sheetTooBig} from './sheet.ts';
 
 const MEGABYTE = 1024 * 1024;
-/** Deflate packs a thousandfold at most, which bounds what one step can unpack. */
-const PACKED_BYTES_PER_STEP = 4096;
+const BYTES_PER_STEP = 64 * 1024;
 const MOST_PARTS = 2000;
 const DEEPEST_NESTING = 100;
 
@@ -26,7 +27,7 @@ const withWideCharacters = (text: string) =>
     String.fromCodePoint(Number(`0${code}`)),
   );
 
-function parsePart(part: UnzipFile, listener: XmlListener, countBytes: (bytes: number) => void) {
+async function parseXml(pieces: AsyncIterable<Uint8Array>, listener: XmlListener) {
   const decoder = new TextDecoder('utf-8', {fatal: true});
   const parser = new Parser();
   let text = '';
@@ -38,47 +39,77 @@ function parsePart(part: UnzipFile, listener: XmlListener, countBytes: (bytes: n
     text = '';
     listener.open(unprefixed(name), attributes, decode);
   });
-  parser.on('text', (more, decode) => (text += decode(withWideCharacters(more))));
+  parser.on('text', (more, decode) => {
+    text += more.includes('&') ? decode(withWideCharacters(more)) : more;
+  });
   parser.on('cdata', more => (text += more));
   parser.on('closeTag', name => {
     depth -= 1;
     listener.close(unprefixed(name), text);
   });
 
-  part.ondata = (error, piece, isLast) => {
-    if (error) throw error;
+  for await (const piece of pieces) {
     if (bytesWithoutTag > MEGABYTE) throw sheetTooBig();
     bytesWithoutTag += piece.length;
-    countBytes(piece.length);
-    parser.write(decoder.decode(piece, {stream: !isLast}));
-    if (isLast) parser.end();
-  };
-  part.start();
+    parser.write(decoder.decode(piece, {stream: true}));
+    await setImmediate();
+  }
+  parser.write(decoder.decode());
+  parser.end();
+}
+
+/** Leaves a file deflated for Node, which unpacks it faster and on another thread. */
+class StillDeflated extends UnzipPassThrough {
+  static override compression = 8;
+}
+
+interface Part {
+  listener: XmlListener;
+  isDeflated: boolean;
+  packed: Uint8Array[];
+}
+
+type ListenerFor = (path: string) => XmlListener | undefined;
+
+async function findParts(content: Buffer, listenerFor: ListenerFor): Promise<Part[]> {
+  const parts: Part[] = [];
+  let files = 0;
+  const unzip = new Unzip(file => {
+    if (++files > MOST_PARTS) throw sheetTooBig();
+    const listener = listenerFor(file.name);
+    if (!listener) return;
+    const packed: Uint8Array[] = [];
+    parts.push({listener, packed, isDeflated: file.compression === StillDeflated.compression});
+    file.ondata = (error, piece) => {
+      if (error) throw error;
+      packed.push(piece);
+    };
+    file.start();
+  });
+  unzip.register(StillDeflated);
+  for (let start = 0; start < content.length; start += BYTES_PER_STEP) {
+    const end = start + BYTES_PER_STEP;
+    unzip.push(content.subarray(start, end), end >= content.length);
+    await setImmediate();
+  }
+  return parts;
 }
 
 /**
  * Reads a zip's XML files as they unpack, in constant memory and in turns with other requests.
  * It counts the bytes that come out, since the sizes that a zip declares can lie.
  */
-export async function readZippedXml(
-  content: Buffer,
-  listenerFor: (path: string) => XmlListener | undefined,
-) {
-  let parts = 0;
+export async function readZippedXml(content: Buffer, listenerFor: ListenerFor) {
   let unpacked = 0;
-  const unzip = new Unzip(part => {
-    if (++parts > MOST_PARTS) throw sheetTooBig();
-    const listener = listenerFor(part.name);
-    if (!listener) return;
-    parsePart(part, listener, bytes => {
-      unpacked += bytes;
+  async function* unpack({packed, isDeflated}: Part): AsyncGenerator<Uint8Array> {
+    const stored = Readable.from(packed);
+    const pieces = isDeflated ? stored.pipe(createInflateRaw({chunkSize: BYTES_PER_STEP})) : stored;
+    for await (const piece of pieces) {
+      unpacked += piece.length;
       if (unpacked > MOST_UNPACKED_MEGABYTES * MEGABYTE) throw sheetTooBig();
-    });
-  });
-  unzip.register(UnzipInflate);
-  for (let start = 0; start < content.length; start += PACKED_BYTES_PER_STEP) {
-    const end = start + PACKED_BYTES_PER_STEP;
-    unzip.push(content.subarray(start, end), end >= content.length);
-    await setImmediate();
+      yield piece;
+    }
   }
+  for (const part of await findParts(content, listenerFor))
+    await parseXml(unpack(part), part.listener);
 }
