@@ -1,4 +1,5 @@
 import {onboard} from '../server/test/support/accounts.ts';
+import {addBatch, scan} from '../server/test/support/packs.ts';
 import {
   addPhoto,
   askForCode,
@@ -8,6 +9,7 @@ import {
   field,
   LONG_SHOP_NAME,
   press,
+  screen,
   sheet,
   shown,
   test,
@@ -61,6 +63,28 @@ test('a retailer edits the profile and asks for deletion, and an admin completes
   await page.reload();
   await askForCode(page, retailer.phone);
   await expect(page.getByRole('alert')).toContainText('Accounts are issued by the company');
+});
+
+test('an erased person is named in Hindi wherever their records show', async ({
+  company,
+  openAs,
+}) => {
+  const {admin} = company;
+  const mechanic = await company.addUser('mechanic');
+  await scan(mechanic, (await addBatch(company)).codes[0]);
+  const claim = await mechanic.post('/claims', {kind: 'product_issue', description: 'Squeals'});
+  const request = await mechanic.post('/deletion-requests');
+  await admin.post(`/deletion-requests/${request.id}/complete`);
+
+  const page = await openAs(admin, {path: 'profile'});
+  await choose(page, 'हिन्दी');
+  const ofClaims = ['approvals?kind=claims', `claims/${claim.id}`];
+  const ofAccount = [`users/${mechanic.id}`, `users/${mechanic.id}/points`];
+  for (const path of ['scans', 'audit', ...ofClaims, ...ofAccount]) {
+    await page.goto(path);
+    await expect(screen(page), path).toContainText('मिटाया गया यूज़र');
+    await expect(screen(page), path).not.toContainText('Deleted user');
+  }
 });
 
 test('pending and suspended users can ask for deletion too', async ({company, openAs}) => {

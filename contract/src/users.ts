@@ -37,6 +37,9 @@ export const email = z
   .max(254, {abort: true})
   .regex(z.regexes.email, failsWith('email_invalid'));
 
+/** What stands for an erased person's name, in every record that names them. */
+export const ERASED_NAME = 'Deleted user';
+
 export const user = z.object({
   id: stored.id,
   role: z.enum(roles),

@@ -5,6 +5,7 @@ import type {PagedEndpoint} from '../services/api';
 import type {Paged} from '../utils/paged';
 import {useLastSeen} from './use-last-seen';
 import {useRefreshing} from './use-refreshing';
+import {useWorded} from './use-worded';
 
 /** Reads a `paged` list. Its first page opens from the device's copy, and it keeps itself fresh. */
 export function usePaged<Input, Answer extends Page<unknown>>(
@@ -22,8 +23,8 @@ export function usePaged<Input, Answer extends Page<unknown>>(
     [firstPage, pages],
   );
   return {
-    items,
-    firstPage,
+    items: useWorded(items),
+    firstPage: useWorded(firstPage),
     error,
     loadingMore: list.isFetchingNextPage,
     loadMore() {

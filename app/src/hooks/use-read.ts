@@ -2,6 +2,7 @@ import type {SkipToken} from '@reduxjs/toolkit/query';
 import type {ReadEndpoint} from '../services/api';
 import {useLastSeen} from './use-last-seen';
 import {useRefreshing} from './use-refreshing';
+import {useWorded} from './use-worded';
 
 /** Reads a `query` or a `wholeList`. It opens from the device's copy and keeps itself fresh. */
 export function useRead<Input, Answer>(
@@ -15,5 +16,5 @@ export function useRead<Input, Answer>(
     error: read.error,
   });
   const reload = () => read.isUninitialized || read.refetch();
-  return {data: answer, error, ...useRefreshing(reload, read.isFetching)};
+  return {data: useWorded(answer), error, ...useRefreshing(reload, read.isFetching)};
 }

@@ -6,7 +6,7 @@ import {Photo} from '../photo';
 import {StatusChip} from '../status-chip';
 import {Text} from '../text';
 import {InitialsTile} from '../tile';
-import {accountName, personName, standingStatus} from './standing';
+import {accountName, standingStatus} from './standing';
 
 const PORTRAIT = 56;
 
@@ -29,9 +29,7 @@ export function AccountHeading({account}: {account: User}) {
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="caption" className="max-w-full">
-              {[shopName && personName(account), t(`common.roles.${role}`)]
-                .filter(Boolean)
-                .join(' · ')}
+              {[shopName && name, t(`common.roles.${role}`)].filter(Boolean).join(' · ')}
             </Text>
             {status && <StatusChip {...status} />}
           </View>

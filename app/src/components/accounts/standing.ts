@@ -17,10 +17,5 @@ export function standingStatus(account: User): Status | undefined {
   return {label: i18n.t(`users.standings.${standing}`), tone: tones[standing]};
 }
 
-type Named = Pick<User, 'name' | 'shopName' | 'erasedAt'>;
-
-export const personName = ({name, erasedAt}: Named) =>
-  erasedAt ? i18n.t('users.erasedName') : name;
-
 /** A retailer goes by the shop's name. */
-export const accountName = (account: Named) => account.shopName ?? personName(account);
+export const accountName = ({shopName, name}: Pick<User, 'name' | 'shopName'>) => shopName ?? name;

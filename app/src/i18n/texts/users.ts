@@ -1,4 +1,4 @@
-import type {userErrors} from '@brakeline/contract';
+import {ERASED_NAME, type userErrors} from '@brakeline/contract';
 import type {Area} from '../area';
 
 export const users = {
@@ -15,7 +15,7 @@ export const users = {
     details: ['Account details', 'अकाउंट की जानकारी'],
     noSalesman: ['None', 'कोई नहीं'],
     addedOn: ['Added', 'जोड़ा गया'],
-    erasedName: ['Deleted user', 'मिटाया गया यूज़र'],
+    erasedName: [ERASED_NAME, 'मिटाया गया यूज़र'],
     erasedOn: ['Deleted on', 'मिटाने की तारीख'],
     suspend: ['Suspend', 'सस्पेंड करें'],
     suspendNamed: ['Suspend {{name}}?', '{{name}} को सस्पेंड करें?'],

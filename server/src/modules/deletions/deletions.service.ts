@@ -1,4 +1,9 @@
-import type {DeletionFilters, DeletionRequest, NewDeletionRequest} from '@brakeline/contract';
+import {
+  ERASED_NAME,
+  type DeletionFilters,
+  type DeletionRequest,
+  type NewDeletionRequest,
+} from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
 import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
@@ -21,7 +26,7 @@ import {redactorFor} from './redaction.ts';
 const ERASED = {
   status: 'suspended',
   statusReason: null,
-  name: 'Deleted user',
+  name: ERASED_NAME,
   phone: null,
   email: null,
   address: null,

@@ -2,7 +2,7 @@ import {formatRupees} from '@brakeline/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Row, Text, type Status} from '../../../components';
-import {accountName, personName, standingStatus} from '../../../components/accounts/standing';
+import {accountName, standingStatus} from '../../../components/accounts/standing';
 import type {Shop} from '../../../hooks/use-shops';
 
 export function ShopRow({shop}: {shop: Shop}) {
@@ -21,7 +21,7 @@ export function ShopRow({shop}: {shop: Shop}) {
     <Row
       initials={accountName(shop)}
       title={accountName(shop)}
-      subtitle={shopName && personName(shop)}
+      subtitle={shopName && shop.name}
       value={balance === 0 ? undefined : formatRupees(Math.abs(balance))}
       status={standingStatus(shop) ?? duesStatus()}
       onPress={() => navigation.navigate('RetailerDetail', {id})}>
