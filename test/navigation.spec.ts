@@ -79,6 +79,22 @@ test('a wide window has a side bar, addresses, Back and the keyboard', async ({
   await expect(page).toHaveURL('cart');
 });
 
+test('a reloaded detail screen stays above its own tab', async ({company, openAs}) => {
+  const desk = await openAs(company.admin, {path: 'manage', wide: true});
+  await press(desk, 'Regions');
+  await expect(desk).toHaveURL('regions');
+  await desk.reload();
+  await expect(screenTitle(desk)).toHaveText('Regions');
+  await expect(selectedTab(desk)).toHaveAccessibleName('Manage');
+  await press(desk, 'Back');
+  await expect(screenTitle(desk)).toHaveText('Manage');
+
+  const retailer = await company.addRetailer();
+  const {id} = await company.addOrder(retailer);
+  const shop = await openAs(retailer, {path: `orders/${id}`, wide: true});
+  await expect(selectedTab(shop)).toHaveAccessibleName('Orders');
+});
+
 test("an unknown address, or another role's, opens the first tab", async ({company, openAs}) => {
   const page = await openAs(await company.addRetailer(), {path: 'nowhere/at-all'});
   await expect(page).toHaveURL('catalogue');

@@ -13,7 +13,8 @@ import {useDevice} from '../context/device.context';
 import {useTheme} from '../theme';
 import {linkingFor, TABS} from './linking';
 import {PushListener} from './push-listener';
-import {useRoleScreens, type RoleScreens} from './role-screens';
+import {useRoleScreens} from './role-screens';
+import type {Screen} from './screen';
 import {ScreenFrame} from './screen-frame';
 import {WithSideBar} from './side-bar';
 import {TabBar} from './tab-bar';
@@ -23,7 +24,7 @@ const Tab = createBottomTabNavigator();
 
 function useScreenProps() {
   const {t} = useTranslation();
-  return ({name, component, title}: RoleScreens['details'][number]) => ({
+  return ({name, component, title}: Screen & {name: string}) => ({
     name,
     // Its params were checked where it was declared; a list of mixed screens cannot keep them.
     component: component as ComponentType,

@@ -48,25 +48,29 @@ declare global {
   }
 }
 
-const allScreens: Record<string, Screen> = {
-  ...approvalsScreens,
-  ...batchesScreens,
-  ...catalogueScreens,
-  ...collectionsScreens,
-  ...dashboardScreens,
-  ...importsScreens,
-  ...ledgerScreens,
-  ...manageScreens,
-  ...newsScreens,
-  ...ordersScreens,
-  ...outboxScreens,
-  ...performanceScreens,
-  ...profileScreens,
-  ...retailersScreens,
-  ...rewardsScreens,
-  ...scansScreens,
-  ...usersScreens,
-};
+const areas: Record<string, Screen>[] = [
+  approvalsScreens,
+  batchesScreens,
+  catalogueScreens,
+  collectionsScreens,
+  dashboardScreens,
+  importsScreens,
+  ledgerScreens,
+  manageScreens,
+  newsScreens,
+  ordersScreens,
+  outboxScreens,
+  performanceScreens,
+  profileScreens,
+  retailersScreens,
+  rewardsScreens,
+  scansScreens,
+  usersScreens,
+];
+
+const allScreens = areas.flatMap(area =>
+  Object.entries(area).map(([name, screen]) => ({...screen, name, area})),
+);
 
 const tabOrder = {
   retailer: ['Catalogue', 'Cart', 'Orders', 'Ledger', 'Rewards', 'News'],
@@ -80,17 +84,21 @@ export type TabScreen = Screen &
 
 export interface RoleScreens {
   tabs: TabScreen[];
-  details: (Screen & {name: string})[];
+  /** `under` is the tab beneath a detail screen that was opened by its address. */
+  details: (Screen & {name: string; under?: string})[];
 }
 
 function screensFor(role: Role): RoleScreens {
   const tabs = tabOrder[role].flatMap(name => {
-    const screen = allScreens[name];
+    const screen = allScreens.find(other => other.name === name);
     return screen?.tab ? [{...screen, tab: screen.tab, name}] : [];
   });
-  const details = Object.entries(allScreens)
-    .map(([name, screen]) => ({...screen, name}))
-    .filter(({name, roles}) => roles.includes(role) && !tabs.some(tab => tab.name === name));
+  const details = allScreens
+    .filter(({name, roles}) => roles.includes(role) && !tabs.some(tab => tab.name === name))
+    .map(screen => ({
+      ...screen,
+      under: role === 'admin' ? 'Manage' : tabs.find(tab => tab.area === screen.area)?.name,
+    }));
   return {tabs, details};
 }
 
