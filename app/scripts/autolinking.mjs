@@ -1,6 +1,7 @@
 import {execFileSync} from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
+import config from '../react-native.config.js';
 import {appFolder, packageFolder} from './folders.mjs';
 
 /** What a package with native code has at its top. */
@@ -13,8 +14,8 @@ function autolink(command, platform) {
   return JSON.parse(execFileSync(process.execPath, args, {cwd: appFolder, encoding: 'utf8'}));
 }
 
-/** The app's dependencies whose native code a build for the platform would leave out. */
-export function unlinkedLibraries(platform) {
+/** Names each library that a build would leave out by accident, or link against the settings. */
+export function linkingFaults(platform) {
   const expoModules = autolink('resolve', platform === 'ios' ? 'apple' : platform).modules;
   const linked = new Set([
     'react-native',
@@ -24,5 +25,8 @@ export function unlinkedLibraries(platform) {
   const isNative = name =>
     fs.readdirSync(packageFolder(name)).some(entry => nativeSigns[platform].test(entry));
   const {dependencies} = JSON.parse(fs.readFileSync(path.join(appFolder, 'package.json'), 'utf8'));
-  return Object.keys(dependencies).filter(name => isNative(name) && !linked.has(name));
+  const isWanted = name => config.dependencies[name]?.platforms[platform] !== null;
+  return Object.keys(dependencies)
+    .filter(name => isNative(name) && linked.has(name) !== isWanted(name))
+    .map(name => `${name} ${linked.has(name) ? 'must not be' : 'is not'} autolinked`);
 }

@@ -3,7 +3,7 @@ import {execFileSync} from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
-import {unlinkedLibraries} from './autolinking.mjs';
+import {linkingFaults} from './autolinking.mjs';
 import {appFolder, packageFolder} from './folders.mjs';
 
 const MAX_BYTECODE = 7_500_000;
@@ -59,7 +59,7 @@ function check(platform) {
     console.error(`${platform}: ${reason}`);
     process.exitCode = 1;
   };
-  unlinkedLibraries(platform).forEach(name => fail(`${name} is not autolinked`));
+  linkingFaults(platform).forEach(fail);
   const script = bundle(platform);
   unshippedSources(script).forEach(source => fail(`${source} must not be in a release`));
   const {size} = fs.statSync(compile(script));

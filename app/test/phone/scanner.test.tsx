@@ -11,7 +11,16 @@ const mockNative = {
   cameraPermissionStatus: 'authorized',
   requestCameraPermission: jest.fn(),
   createDeviceFactory: jest.fn(async () => mockCameras),
-  createBarcodeScannerOutput: options => options,
+  createBarcodeScannerOutput: ({barcodeFormats, onBarcodeScanned}) => ({
+    formats: barcodeFormats,
+    see: texts => onBarcodeScanned(texts.map(rawValue => ({rawValue}))),
+  }),
+  createObjectOutput: ({enabledObjectTypes}) => ({
+    formats: enabledObjectTypes,
+    setOnObjectsScannedCallback(onObjects) {
+      this.see = texts => onObjects(texts.map(value => ({value})));
+    },
+  }),
 };
 jest.mock('react-native-nitro-modules', () => ({
   NitroModules: {createHybridObject: () => mockNative},
@@ -21,6 +30,8 @@ jest.mock('react-native-vision-camera', () => ({
   ...jest.requireActual('react-native-vision-camera'),
   Camera: 'Camera',
 }));
+const mockReader = {};
+jest.mock('../../src/device/phone/use-code-reader', () => mockReader);
 const {scanner} = jest.requireActual('../../src/device/phone/scanner');
 
 const settle = () => act(async () => {});
@@ -78,18 +89,26 @@ describe('camera access', () => {
   });
 });
 
-describe('viewfinder', () => {
+describe.each([
+  ['Android', 'use-code-reader.ts', 'qr-code'],
+  ['iOS', 'use-code-reader.ios.ts', 'qr'],
+])('viewfinder on %s', (_system, reader, format) => {
+  beforeAll(() => {
+    mockReader.useCodeReader = jest.requireActual(`../../src/device/phone/${reader}`).useCodeReader;
+  });
+
   const viewfinder = props => (
     <scanner.Viewfinder active torch={false} onRead={jest.fn()} onError={jest.fn()} {...props} />
   );
   const camera = () => screen.root.props;
-  const see = barcodes => camera().outputs[0].onBarcodeScanned(barcodes);
+  const see = texts => camera().outputs[0].see(texts);
 
   test('reports the first readable code of a frame', () => {
     const onRead = jest.fn();
     render(viewfinder({onRead}));
     see([]);
-    see([{rawValue: undefined}, {rawValue: 'FIRST'}, {rawValue: 'SECOND'}]);
+    see([undefined, 'FIRST', 'SECOND']);
+    expect(camera().outputs[0].formats).toEqual([format]);
     expect(onRead.mock.calls).toEqual([['FIRST']]);
   });
 
@@ -98,7 +117,7 @@ describe('viewfinder', () => {
     render(viewfinder({onRead}));
     const [output] = camera().outputs;
     screen.rerender(viewfinder({onRead, active: false}));
-    see([{rawValue: 'LATE'}]);
+    see(['LATE']);
     expect(camera().isActive).toBe(false);
     expect(camera().outputs[0]).toBe(output);
     expect(onRead).not.toHaveBeenCalled();

@@ -8,14 +8,8 @@ import {
   type CameraDevice,
   type PermissionState,
 } from 'react-native-vision-camera';
-import {
-  useBarcodeScannerOutput,
-  type TargetBarcodeFormat,
-} from 'react-native-vision-camera-barcode-scanner';
 import type {CameraAccess, Scanner, ViewfinderProps} from '../device';
-
-// A new array would rebuild the camera's session on every render.
-const barcodeFormats: TargetBarcodeFormat[] = ['qr-code'];
+import {useCodeReader} from './use-code-reader';
 
 type BackCamera = CameraDevice | 'checking' | 'no_camera';
 
@@ -53,17 +47,13 @@ function useAccess(): CameraAccess {
 function Viewfinder({active, torch, onRead, onError}: ViewfinderProps) {
   const camera = useCameraDevice('back');
   const [running, setRunning] = useState(false);
-  const codes = useBarcodeScannerOutput({
-    barcodeFormats,
-    onError,
-    onBarcodeScanned(barcodes) {
-      const text = barcodes.find(barcode => barcode.rawValue)?.rawValue;
-      // Frames already being read still arrive after the camera is told to stop.
-      if (active && text) {
-        onRead(text);
-      }
-    },
-  });
+  const codes = useCodeReader(texts => {
+    const text = texts.find(Boolean);
+    // Frames already being read still arrive after the camera is told to stop.
+    if (active && text) {
+      onRead(text);
+    }
+  }, onError);
   if (!camera) {
     return null;
   }
