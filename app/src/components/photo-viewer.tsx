@@ -64,8 +64,12 @@ export function PhotoViewer({source, label, onClose}: PhotoViewerProps) {
           </ScrollView>
         )}
         <View
-          className="absolute inset-x-0 top-0 flex-row items-center bg-scrim pb-2 pl-4 pr-2"
-          style={{paddingTop: insets.top + 8}}>
+          className="absolute inset-x-0 top-0 flex-row items-center bg-scrim pb-2"
+          style={{
+            paddingTop: insets.top + 8,
+            paddingLeft: insets.left + 16,
+            paddingRight: insets.right + 8,
+          }}>
           <Text variant="strong" tone="on-brand" numberOfLines={1} className="flex-1">
             {label}
           </Text>

@@ -25,7 +25,8 @@ export function Page({children, floating}: PageProps) {
       onLayout={() => ground.current?.measureInWindow((_x, y) => setTop(y))}>
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={top}
+        // The keyboard covers the home bar, so the margin kept for that goes under it too.
+        keyboardVerticalOffset={top - marginBottom}
         style={StyleSheet.absoluteFill}>
         <View
           className="flex-1"

@@ -73,11 +73,19 @@ export function Sheet({children, footer, fill, ...heading}: SheetProps) {
   return (
     <Overlay label={heading.title} onClose={heading.onClose}>
       <View className="flex-1 bg-scrim" />
-      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the home bar, so the padding kept for that goes under it too.
+        keyboardVerticalOffset={-insets.bottom}
+        style={StyleSheet.absoluteFill}>
         <Animated.View style={rise}>
           <View
             className={`flex-1 items-center ${wide ? 'justify-center pb-6' : 'justify-end'}`}
-            style={{paddingTop: insets.top + 24}}>
+            style={{
+              paddingTop: insets.top + 24,
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+            }}>
             <View
               aria-hidden
               className="absolute inset-0"
