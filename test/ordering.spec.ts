@@ -46,9 +46,9 @@ test('an admin sets up a region, a product and a price, which a retailer there s
   await checkScreen(admin, 'regions');
 
   await press(admin, 'Back');
-  await press(admin, 'Products and prices');
-  await expect(shown(admin)).toContainText('No products yet');
-  await press(admin, 'Add product');
+  await press(admin, 'Parts and prices');
+  await expect(shown(admin)).toContainText('No parts yet');
+  await press(admin, 'Add part');
   await fillIn(admin, {
     'Part number': 'DP-1042',
     Name: 'Front disc pad set',

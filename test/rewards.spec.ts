@@ -80,8 +80,8 @@ test('a printed label becomes a reward, after one rejection', async ({company, o
   await checkScreen(office, 'reward-rules');
   await press(office, 'Back');
 
-  await office.getByRole('button', {name: 'Incentives'}).click();
-  await press(office, 'Add incentive');
+  await office.getByRole('button', {name: 'Rewards'}).click();
+  await press(office, 'Add reward');
   await field(office, 'Title').fill('Workshop cap');
   await field(office, 'Cost in points').fill('15');
   await field(office, 'Stock').fill('1');

@@ -177,6 +177,6 @@ export const catalogueRoutes = defineRoutes({
 export const catalogueErrors = defineErrors({
   region_name_in_use: [409, 'A region with this name already exists.'],
   region_inactive: [422, 'This region has been deactivated.'],
-  part_number_in_use: [409, 'Another product already has this part number.'],
+  part_number_in_use: [409, 'Another part already has this part number.'],
   retailer_required: [400, 'Choose a retailer.'],
 });

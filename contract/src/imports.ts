@@ -140,7 +140,7 @@ export const importErrors = defineErrors({
   ],
   zeros_lost: [
     422,
-    'This looks like part {{meant}} without its zeros. Format the column as text and type it again, or add the new part under Products.',
+    'This looks like part {{meant}} without its zeros. Format the column as text and type it again, or add the new part under Parts and prices.',
   ],
   day_unreadable: [422, 'Write the date with the day first, as in 25/11/2026 or 25-Nov-26.'],
   contradicts_row: [422, 'This contradicts row {{row}}.'],

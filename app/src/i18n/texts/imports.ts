@@ -7,7 +7,7 @@ export const imports = {
     export: ['Export to Excel', 'Excel में एक्सपोर्ट करें'],
     exports: ['Exports', 'एक्सपोर्ट'],
     exportsHint: [
-      'Open the list of products, orders, payments, dues, commission or scans, set its filters, and use the export button at the top.',
+      'Open the list of parts, orders, payments, dues, commission or scans, set its filters, and use the export button at the top.',
       'पार्ट, ऑर्डर, पेमेंट, बकाया, कमीशन या स्कैन की लिस्ट खोलें, फ़िल्टर चुनें और ऊपर का एक्सपोर्ट बटन दबाएँ।',
     ],
     atDesk: ['Files are imported at the desk', 'फ़ाइलें डेस्क पर इम्पोर्ट होती हैं'],
@@ -17,15 +17,15 @@ export const imports = {
     ],
     firstSteps: ['Starting out', 'शुरुआत ऐसे करें'],
     firstStepsHint: [
-      'Add your regions under Manage. Then import products and prices, users and opening dues, in that order.',
+      'Add your regions under Manage. Then import parts and prices, users and opening dues, in that order.',
       'मैनेज में अपने क्षेत्र जोड़ें। फिर इसी क्रम में पार्ट और रेट, यूज़र और पुराना बकाया इम्पोर्ट करें।',
     ],
     whatToImport: ['What to import', 'क्या इम्पोर्ट करना है'],
     kinds: {
       catalogue: {
-        name: ['Products and prices', 'पार्ट और रेट'],
+        name: ['Parts and prices', 'पार्ट और रेट'],
         about: [
-          'A row for each product and region. Products without prices are fine, and so are prices alone for products that you already have. A blank cell leaves a value as it is.',
+          'A row for each part and region. Parts without prices are fine, and so are prices alone for parts that you already have. A blank cell leaves a value as it is.',
           'हर पार्ट और क्षेत्र की एक लाइन। बिना रेट के पार्ट चलेंगे, और पहले से मौजूद पार्ट के सिर्फ़ रेट भी। खाली सेल से कुछ नहीं बदलता।',
         ],
       },

@@ -23,11 +23,11 @@ export const rewards = {
       ],
     },
     incentives: {
-      title: ['Incentives', 'इनाम'],
-      add: ['Add incentive', 'इनाम जोड़ें'],
-      edit: ['Edit incentive', 'इनाम बदलें'],
-      search: ['Search incentives', 'इनाम खोजें'],
-      none: ['No incentives yet', 'अभी कोई इनाम नहीं'],
+      title: ['Rewards', 'इनाम'],
+      add: ['Add reward', 'इनाम जोड़ें'],
+      edit: ['Edit reward', 'इनाम बदलें'],
+      search: ['Search rewards', 'इनाम खोजें'],
+      none: ['No rewards yet', 'अभी कोई इनाम नहीं'],
       noneHint: [
         'Add something that retailers and mechanics can spend their points on.',
         'कुछ ऐसा जोड़ें जिस पर रिटेलर और मैकेनिक अपने पॉइंट खर्च कर सकें।',
