@@ -1,19 +1,10 @@
-import {createRequire} from 'node:module';
 import {buffer} from 'node:stream/consumers';
 import {setImmediate as letOthersRun} from 'node:timers/promises';
-import {openSync} from 'fontkit';
 import PDFDocument from 'pdfkit';
+import {fonts} from './statement-fonts.ts';
 import {dayText, type Statement, type StatementRow, statementRows} from './statement.ts';
 
 type Pdf = PDFKit.PDFDocument;
-
-// A PDF's built-in fonts have neither ₹ nor Devanagari.
-function mukta(weight: string) {
-  const file = `@expo-google-fonts/mukta/${weight}/Mukta_${weight}.ttf`;
-  // Parsing is half the cost of a statement. pdfkit takes a parsed font, though its types do not.
-  return openSync(createRequire(import.meta.url).resolve(file)) as unknown as Uint8Array;
-}
-const fonts = {regular: mukta('400Regular'), bold: mukta('700Bold')};
 
 const colors = {
   ink: '#0f172a',
@@ -58,45 +49,51 @@ interface Column {
 }
 type Paragraphs = [style: Style, text: string | null | undefined][];
 
-function styled(pdf: Pdf, style: Style) {
-  const {font, size, color} = styles[style];
-  return pdf.font(font, size).fillColor(color);
-}
+const inFont = (pdf: Pdf, style: Style) => pdf.font(styles[style].font, styles[style].size);
+const styled = (pdf: Pdf, style: Style) => inFont(pdf, style).fillColor(styles[style].color);
 
 /** Typed line breaks could make one row taller than a page. */
 const oneLine = (text: string) => text.replace(/\s+/g, ' ');
 
-const heightOf = (pdf: Pdf, {width}: Column, paragraphs: Paragraphs) =>
-  paragraphs.reduce(
-    (sum, [style, text]) =>
-      sum + (text ? styled(pdf, style).heightOfString(oneLine(text), {width}) : 0),
-    0,
-  );
+// Looking for places to break a text is slow, and nearly every text fits its column whole.
+const fits = (pdf: Pdf, {width}: Column, line: string) => pdf.widthOfString(line) <= width;
 
-/** Writes paragraphs down a column, and gives where they end. */
-function write(pdf: Pdf, {x, ...options}: Column, top: number, paragraphs: Paragraphs): number {
-  pdf.y = top;
-  for (const [style, text] of paragraphs)
-    if (text)
-      styled(pdf, style).text(oneLine(text), x, pdf.y, {...options, height: pdf.page.height});
-  return pdf.y;
+function heightOf(pdf: Pdf, column: Column, style: Style, text = ''): number {
+  if (!text) return 0;
+  const line = oneLine(text);
+  inFont(pdf, style);
+  return fits(pdf, column, line)
+    ? pdf.currentLineHeight(true)
+    : pdf.heightOfString(line, {width: column.width});
 }
 
+/** Writes in the current style, and gives where the text ends. */
+function put(pdf: Pdf, column: Column, top: number, text = ''): number {
+  if (!text) return top;
+  const {x, width, align} = column;
+  const line = oneLine(text);
+  if (!fits(pdf, column, line))
+    return pdf.text(line, x, top, {width, align, height: pdf.page.height}).y;
+  const left = align === 'left' ? x : x + width - pdf.widthOfString(line);
+  return top + pdf.text(line, left, top, {lineBreak: false}).currentLineHeight(true);
+}
+
+/** Writes paragraphs down a column, and gives where they end. */
+const write = (pdf: Pdf, column: Column, top: number, paragraphs: Paragraphs) =>
+  paragraphs.reduce((y, [style, text]) => put(styled(pdf, style), column, y, text ?? ''), top);
+
 function drawRow(pdf: Pdf, row: StatementRow, style: 'body' | 'strong'): void {
-  const particulars: Paragraphs = [
-    [style, row.particulars],
-    ['note', row.note],
-  ];
-  const height = heightOf(pdf, columns.particulars, particulars) + 2 * PADDING;
+  const aboveNote = PADDING + heightOf(pdf, columns.particulars, style, row.particulars);
+  const height = aboveNote + heightOf(pdf, columns.particulars, 'note', row.note) + PADDING;
   if (pdf.y + height > pdf.page.maxY()) drawRow(pdf.addPage(), headings, 'strong');
 
   const top = pdf.y;
   if (style === 'strong') pdf.rect(MARGIN, top, WIDTH, height).fill(colors.tint);
   pdf.rect(MARGIN, top + height - 0.5, WIDTH, 0.5).fill(colors.rule);
-  write(pdf, columns.date, top + PADDING, [[style, row.date]]);
-  write(pdf, columns.particulars, top + PADDING, particulars);
-  for (const figure of ['debit', 'credit', 'balance'] as const)
-    write(pdf, columns[figure], top + PADDING, [[style, row[figure]]]);
+  styled(pdf, style);
+  for (const cell of ['date', 'particulars', 'debit', 'credit', 'balance'] as const)
+    put(pdf, columns[cell], top + PADDING, row[cell]);
+  if (row.note) put(styled(pdf, 'note'), columns.particulars, top + aboveNote, row.note);
   pdf.y = top + height;
 }
 
