@@ -1,7 +1,8 @@
 import {limits} from '@brakeline/contract';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {useTheme} from '../theme';
 import {IconButton} from './button';
 
@@ -16,6 +17,26 @@ interface StepperProps {
 
 const DIGIT_WIDTH = 11;
 
+interface StepButtonProps {
+  name: string;
+  by: 1 | -1;
+  disabled: boolean;
+  onStep(by: number): void;
+}
+
+const StepButton = memo(({name, by, disabled, onStep}: StepButtonProps) => {
+  const {t} = useTranslation();
+  return (
+    <IconButton
+      icon={by > 0 ? 'plus' : 'minus'}
+      label={t(by > 0 ? 'common.stepper.more' : 'common.stepper.fewer', {name})}
+      className="bg-card"
+      disabled={disabled}
+      onPress={() => onStep(by)}
+    />
+  );
+});
+
 /** The number shown is always the value: a button pressed with the keyboard open gets it too. */
 export function Stepper({name, value, onChange, min = 0, max = limits.lineQuantity}: StepperProps) {
   const {t} = useTranslation();
@@ -28,6 +49,8 @@ export function Stepper({name, value, onChange, min = 0, max = limits.lineQuanti
     onChange(Math.min(Math.max(next, min), max));
   }
 
+  const step = useLatestCallback((by: number) => change(value + by));
+
   function read(typed: string) {
     const digits = typed.replace(/[\s,]/g, '');
     if (!digits) setCleared(true);
@@ -37,13 +60,7 @@ export function Stepper({name, value, onChange, min = 0, max = limits.lineQuanti
   return (
     <View className="flex-row">
       <View className="flex-row items-center rounded-lg bg-accent-tint p-[3px]">
-        <IconButton
-          icon="minus"
-          label={t('common.stepper.fewer', {name})}
-          className="bg-card"
-          disabled={value <= min}
-          onPress={() => change(value - 1)}
-        />
+        <StepButton name={name} by={-1} disabled={value <= min} onStep={step} />
         <TextInput
           aria-label={t('common.stepper.quantity', {name})}
           inputMode="numeric"
@@ -58,13 +75,7 @@ export function Stepper({name, value, onChange, min = 0, max = limits.lineQuanti
           className="h-11 rounded-sm p-0 text-center font-extrabold text-[16px] text-accent"
           style={{width: Math.max(4, String(value).length) * DIGIT_WIDTH}}
         />
-        <IconButton
-          icon="plus"
-          label={t('common.stepper.more', {name})}
-          className="bg-card"
-          disabled={value >= max}
-          onPress={() => change(value + 1)}
-        />
+        <StepButton name={name} by={1} disabled={value >= max} onStep={step} />
       </View>
     </View>
   );

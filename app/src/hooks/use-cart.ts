@@ -18,6 +18,12 @@ export function useCartQuantity(productId: string, retailerId?: string) {
   return useAppSelector(state => state.carts[key]?.[productId]?.qty ?? 0);
 }
 
+/** For the cart's tab: it renders again only when a line comes or goes. */
+export function useCartLineCount() {
+  const key = useCartKey();
+  return useAppSelector(state => Object.keys(state.carts[key] ?? {}).length);
+}
+
 /** Changes a cart without rendering again when it changes. */
 export function useCartActions(retailerId?: string) {
   const key = useCartKey(retailerId);

@@ -53,6 +53,8 @@ export function createCatalogue(
     if (edition) update({parts: index.snapshot(), edition});
   }
 
+  const open = () => (opening ??= openStoredCopy().catch(report));
+
   async function download(version: string, retailerId?: string) {
     if (unfinished?.version !== version) unfinished = {version, index: new CatalogueIndex()};
     const job = unfinished;
@@ -81,17 +83,23 @@ export function createCatalogue(
 
   async function refresh(retailerId?: string) {
     update({busy: true, error: undefined});
-    await (opening ??= openStoredCopy().catch(report));
+    await open();
     const error = await bringUpToDate(retailerId).then(() => undefined, toFailure);
     refreshing = undefined;
     update({busy: false, error});
   }
 
+  function subscribe(listener: () => void) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
   return {
     getState: () => state,
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+    subscribe,
+    /** Resolves once the stored copy's first parts can be shown, or there proves to be none. */
+    async openFirstParts() {
+      await Promise.race([open(), new Promise<void>(resolve => subscribe(resolve))]);
     },
     /** Opens the stored copy, then checks it. A salesman names any of his shops in the region. */
     refresh: (retailerId?: string) => (refreshing ??= refresh(retailerId)),

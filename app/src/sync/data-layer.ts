@@ -46,10 +46,13 @@ export function createDataLayer(device: DataDevice) {
     }
   }
 
-  const ready = session.resume().then(() => {
+  const ready = session.resume().then(async () => {
     store.subscribe(followUser);
     followUser();
     if (user) void refreshSignIn();
+    // A retailer's first screen is then drawn once, with its parts.
+    if (user?.role === 'retailer' && user.regionId)
+      await catalogueOf(user.id, user.regionId).openFirstParts();
   });
 
   return {

@@ -1,5 +1,5 @@
 import {act} from '@testing-library/react-native';
-import {useCart, useCartActions, useCartQuantity} from '../../src/hooks/use-cart';
+import {useCart, useCartActions, useCartLineCount, useCartQuantity} from '../../src/hooks/use-cart';
 import {useCatalogue, useCataloguesOf} from '../../src/hooks/use-catalogue';
 import {makeParts, serveCatalogue} from '../support/catalogue';
 import {Phone} from '../support/phone';
@@ -73,6 +73,18 @@ it('renders only the row whose stepper was tapped', async () => {
   rendered.mockClear();
   await act(async () => actions.setLines([line(parts[2].id, 1)]));
   expect(rendered.mock.calls).toEqual([[parts[2].id, 1]]);
+});
+
+it("leaves the cart's tab alone until a line comes or goes", async () => {
+  const rendered = jest.fn();
+  const {result} = await renderHookOn(phone, () => {
+    rendered(useCartLineCount());
+    return useCartActions();
+  });
+  rendered.mockClear();
+  for (const qty of [1, 2, 3, 0])
+    await act(async () => result.current.setLines([line('pad', qty)]));
+  expect(rendered.mock.calls).toEqual([[1], [0]]);
 });
 
 it("fetches a salesman's prices once for each region", async () => {

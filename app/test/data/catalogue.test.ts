@@ -38,6 +38,17 @@ it('keeps 20,000 parts and 30 scans through a restart, at 2 MB a key', async () 
   expect(api.posted).toHaveLength(30);
 });
 
+it("has a retailer's stored parts ready for the first screen, without the network", async () => {
+  phone = await Phone.signedIn({role: 'retailer', regionId});
+  ({api} = phone);
+  Object.assign(serveCatalogue(api, makeParts(1200)), {regionId});
+  await catalogue().refresh();
+  api.offline = true;
+  phone.launch();
+  await phone.data.ready;
+  expect(found().length).toBeGreaterThanOrEqual(500);
+});
+
 it('shows the first page before the rest has come', async () => {
   api.next('GET /catalogue', undefined, 1000);
   void catalogue().refresh();

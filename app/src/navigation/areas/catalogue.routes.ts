@@ -1,4 +1,4 @@
-import {useCart} from '../../hooks/use-cart';
+import {useCartLineCount} from '../../hooks/use-cart';
 import {BookOrderScreen} from '../../screens/catalogue/book-order.screen';
 import {CartScreen, RetailerCartScreen} from '../../screens/catalogue/cart.screen';
 import {CatalogueScreen, RetailerCatalogueScreen} from '../../screens/catalogue/catalogue.screen';
@@ -11,8 +11,6 @@ export type CatalogueParams = {
   RetailerCatalogue: {retailerId: string};
   RetailerCart: {retailerId: string};
 };
-
-const useCartBadge = () => useCart().lines.length;
 
 export const catalogueScreens: Screens<CatalogueParams> = {
   Catalogue: {
@@ -27,7 +25,7 @@ export const catalogueScreens: Screens<CatalogueParams> = {
     title: 'catalogue.cart.title',
     path: 'cart',
     roles: ['retailer'],
-    tab: {icon: 'cart-outline', useBadge: useCartBadge},
+    tab: {icon: 'cart-outline', useBadge: useCartLineCount},
   },
   BookOrder: {
     component: BookOrderScreen,

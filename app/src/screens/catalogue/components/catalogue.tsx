@@ -1,6 +1,7 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FilterChips, PagedList, SearchBar, Text} from '../../../components';
+import useLatestCallback from 'use-latest-callback';
+import {FilterChips, PagedList, SearchBar, Text, withAll} from '../../../components';
 import {useCart} from '../../../hooks/use-cart';
 import {useCatalogue} from '../../../hooks/use-catalogue';
 import {useWide} from '../../../theme';
@@ -15,12 +16,31 @@ interface CatalogueProps {
 }
 
 /** Reads the cart itself, so that a stepper's tap does not draw the list again. */
-function ViewCartBar({buyer, onViewCart}: CatalogueProps) {
+const ViewCartBar = memo(({retailerId, onPress}: {retailerId?: string; onPress(): void}) => {
   const {t} = useTranslation();
-  const {lines} = useCart(buyer.retailerId);
+  const {lines} = useCart(retailerId);
   if (lines.length === 0) return null;
-  return <CartBar lines={lines} action={{label: t('catalogue.cart.view'), onPress: onViewCart}} />;
+  return <CartBar lines={lines} action={{label: t('catalogue.cart.view'), onPress}} />;
+});
+
+interface CategoryChipsProps {
+  categories: string[];
+  value?: string;
+  onChange(category?: string): void;
 }
+
+const CategoryChips = memo(({categories, value, onChange}: CategoryChipsProps) => {
+  const {t} = useTranslation();
+  if (categories.length === 0) return null;
+  return (
+    <FilterChips
+      label={t('catalogue.category')}
+      options={withAll(categories, name => name)}
+      value={value}
+      onChange={onChange}
+    />
+  );
+});
 
 export function Catalogue({buyer, onViewCart}: CatalogueProps) {
   const {t} = useTranslation();
@@ -29,6 +49,7 @@ export function Catalogue({buyer, onViewCart}: CatalogueProps) {
   const q = typed.trim();
   const catalogue = useCatalogue(buyer, {q, category});
   const {categories, pricesAsOf} = catalogue;
+  const viewCart = useLatestCallback(onViewCart);
 
   return (
     <PagedList
@@ -44,17 +65,7 @@ export function Catalogue({buyer, onViewCart}: CatalogueProps) {
             </Text>
           )}
           <SearchBar value={typed} onChange={setTyped} placeholder={t('catalogue.search')} />
-          {categories.length > 0 && (
-            <FilterChips
-              label={t('catalogue.category')}
-              options={[
-                {value: undefined, label: t('common.all')},
-                ...categories.map(name => ({value: name, label: name})),
-              ]}
-              value={category}
-              onChange={setCategory}
-            />
-          )}
+          <CategoryChips categories={categories} value={category} onChange={setCategory} />
         </>
       }
       header={
@@ -71,7 +82,7 @@ export function Catalogue({buyer, onViewCart}: CatalogueProps) {
         title: t('catalogue.empty'),
         message: t('catalogue.emptyHint'),
       }}
-      floating={<ViewCartBar buyer={buyer} onViewCart={onViewCart} />}
+      floating={<ViewCartBar retailerId={buyer.retailerId} onPress={viewCart} />}
     />
   );
 }
