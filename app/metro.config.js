@@ -12,6 +12,15 @@ const config = mergeConfig(defaults, {
   // Debug builds name their entry from the repository's root. Bundling must keep the app's own
   // root, or Metro would copy images to other paths than those it writes into the bundle.
   server: {unstable_serverRoot: serving ? repository : __dirname},
+  resolver: {
+    // Metro takes an import in RTK Query for a `require`, and would add the toolkit's CommonJS copy.
+    resolveRequest: (context, name, platform) =>
+      context.resolveRequest(
+        name === '@reduxjs/toolkit' ? {...context, isESMImport: true} : context,
+        name,
+        platform,
+      ),
+  },
   serializer: {
     // Expo's modules count on web streams, which only Expo's own Metro settings add.
     getPolyfills: options => [
