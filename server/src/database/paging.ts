@@ -1,5 +1,15 @@
 import {limits, type Page, type Paging} from '@brakeline/contract';
-import {and, asc, desc, type SQL, type SQLWrapper, sql} from 'drizzle-orm';
+import {
+  and,
+  asc,
+  Column,
+  desc,
+  is,
+  type Placeholder,
+  type SQL,
+  type SQLWrapper,
+  sql,
+} from 'drizzle-orm';
 import type {PgSelect} from 'drizzle-orm/pg-core';
 import {Refusal} from '../platform/refusal.ts';
 import {postgresError} from './errors.ts';
@@ -17,6 +27,10 @@ export const writeCursor = (values: unknown[]) =>
   Buffer.from(values.join('\0')).toString('base64url');
 const readCursor = (cursor: string) => Buffer.from(cursor, 'base64url').toString().split('\0');
 
+/** A planner that sees where a page starts makes a new plan for every call. */
+const unseen = (value: Placeholder, column: SQLWrapper) =>
+  is(column, Column) ? sql`(select ${value}::${sql.raw(column.getSQLType())})` : value;
+
 type RowOf<Query extends PgSelect> = Query['_']['result'][number];
 
 interface List<Filters, Query extends PgSelect> {
@@ -31,7 +45,7 @@ interface List<Filters, Query extends PgSelect> {
 export function paged<Filters extends object, Query extends PgSelect>(list: List<Filters, Query>) {
   const fields = Object.keys(list.orderBy);
   const columns = Object.values(list.orderBy);
-  const lastSeen = fields.map((_field, index) => sql.placeholder(`last${index}`));
+  const lastSeen = columns.map((column, index) => unseen(sql.placeholder(`last${index}`), column));
   const afterLastSeen = sql`${columns} ${sql.raw(list.descending ? '<' : '>')} ${lastSeen}`;
 
   const readUpTo = (rows: number) =>

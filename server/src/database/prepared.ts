@@ -1,6 +1,4 @@
-import {setImmediate} from 'node:timers/promises';
 import {type SQL, sql} from 'drizzle-orm';
-import {postgresError} from './errors.ts';
 import type {Db, Transaction} from './transaction.ts';
 
 /** Stand for a query's values while it is built. A value that was not given has no slot. */
@@ -10,14 +8,6 @@ export type Slots<Values> = {
 
 interface Statement<Result> {
   execute(values: Record<string, unknown>): Promise<Result>;
-}
-
-const TRANSACTION_ALREADY_FAILED = '25P02';
-
-/** Of statements sent together, all fail once one has. The caller must hear that one's error. */
-async function yieldToCause(error: unknown): Promise<never> {
-  if (postgresError(error)?.code === TRANSACTION_ALREADY_FAILED) await setImmediate();
-  throw error;
 }
 
 let statementCount = 0;
@@ -44,6 +34,6 @@ export function prepared<Values extends object, Result>(
       statement = build(db, slots as Slots<Values>).prepare(`statement_${++statementCount}`);
       statementsOf.set(db, statements.set(variant, statement));
     }
-    return statement.execute(given).catch(yieldToCause);
+    return statement.execute(given);
   };
 }

@@ -2,18 +2,24 @@ import {roles} from '@brakeline/contract';
 import {roleName} from './roles.ts';
 import {summaryTriggers} from './summary-triggers.ts';
 
+export const USER_HAS_CHANGED = 'BL001';
+
 const appendOnly = (table: string) => `
   create or replace trigger append_only before update or delete or truncate on ${table}
     for each statement execute function refuse_change();`;
 
 /** Functions and triggers, which Drizzle's migrations do not cover. Safe to run again. */
 export const routines = `
-  create or replace function signed_in_user(session_id uuid)
+  create or replace function signed_in_user(session_id uuid, expected text[])
     returns table (id uuid, role text, status text, region_id uuid)
     language plpgsql stable security definer rows 1 set search_path = '' as $$
   begin
     return query select u.id, u.role::text, u.status::text, u.region_id
-      from public.sessions s join public.users u on u.id = s.user_id where s.id = session_id;
+      from public.sessions s join public.users u on u.id = s.user_id where s.id = session_id
+        and (expected is null or expected = array[u.role::text, u.status::text, u.region_id::text]);
+    if expected is not null and not found then
+      raise 'The signed-in user has changed.' using errcode = '${USER_HAS_CHANGED}';
+    end if;
   end $$;
   revoke all on function signed_in_user from public;
   grant execute on function signed_in_user to ${roleName('nobody')};

@@ -1,4 +1,4 @@
-import type {SignedInUser} from '../database/database.ts';
+import type {SignedInUser} from '../database/sign-ins.ts';
 import type {Transaction} from '../database/transaction.ts';
 
 /** The user behind a request, with the transaction that runs under their row rules. */

@@ -2,6 +2,8 @@ import {DateTime, type DurationLike} from 'luxon';
 
 /** The time, and the company's calendar. Instants are ISO 8601 and days `YYYY-MM-DD`. */
 export class Clock {
+  private lastAsked = {minute: NaN, day: ''};
+
   constructor(
     readonly timeZone: string,
     private readonly milliseconds: () => number = () => Date.now(),
@@ -16,8 +18,12 @@ export class Clock {
     return this.local().plus(duration).toJSDate().toISOString();
   }
 
+  /** Looking a time zone up is slow, and the day changes only on the minute. */
   today(): string {
-    return this.local().toFormat('yyyy-MM-dd');
+    const minute = Math.floor(this.milliseconds() / 60_000);
+    if (minute !== this.lastAsked.minute)
+      this.lastAsked = {minute, day: this.local().toFormat('yyyy-MM-dd')};
+    return this.lastAsked.day;
   }
 
   /** Now in the company's zone, for calendar arithmetic. */

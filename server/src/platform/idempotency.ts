@@ -20,15 +20,15 @@ const findEarlier = prepared((db, {userId, clientId}: Slots<ClientWrite>) =>
 );
 
 /**
- * Runs `create` with a new id the first time that a user sends a `clientId`, and gives that id
- * every time. A twin that arrives meanwhile waits on the key until the first one has committed.
+ * Runs `create` with a new id the first time that a user sends a `clientId`, and `find` with that
+ * id ever after. A twin that arrives meanwhile waits on the key until the first one has committed.
  */
-export async function once(
+export async function createOnce<Created>(
   actor: Actor,
   kind: string,
   input: {clientId: string},
-  create: (id: string) => Promise<unknown>,
-): Promise<string> {
+  {create, find}: Record<'create' | 'find', (id: string) => Promise<Created>>,
+): Promise<Created> {
   const write = {
     userId: actor.id,
     clientId: input.clientId,
@@ -37,11 +37,17 @@ export async function once(
     recordId: newId(),
   };
   const {rowCount} = await claim(actor.tx, write);
-  if (rowCount) {
-    await create(write.recordId);
-    return write.recordId;
-  }
+  if (rowCount) return create(write.recordId);
   const [earlier] = await findEarlier(actor.tx, write);
   if (earlier?.bodyHash !== write.bodyHash) throw new Refusal('client_id_reused');
-  return earlier.recordId;
+  return find(earlier.recordId);
 }
+
+/** `createOnce` for a caller that reads the record back either way. Gives its id. */
+export const once = (
+  actor: Actor,
+  kind: string,
+  input: {clientId: string},
+  create: (id: string) => Promise<unknown>,
+): Promise<string> =>
+  createOnce(actor, kind, input, {create: id => create(id).then(() => id), find: async id => id});

@@ -13,6 +13,7 @@ import {
   regions,
   users,
 } from '../../database/schema/index.ts';
+import {together} from '../../database/together.ts';
 import type {Transaction} from '../../database/transaction.ts';
 
 const MATCHES_OF_EACH_TYPE = 10;
@@ -61,14 +62,14 @@ const selectNames = ({db}: Transaction, {type, name}: NamedRecords) =>
 
 /** No two records share an id, so the type of each need not be known. */
 export async function findNames(tx: Transaction, ids: string[]): Promise<Map<string, string>> {
-  const found = await Promise.all(
+  const found = await together(
     namedRecords.map(records => selectNames(tx, records).where(isAnyOf(id, ids))),
   );
   return new Map(found.flat().map(record => [record.id, record.name]));
 }
 
 export async function searchRecords(tx: Transaction, q: string): Promise<AuditedRecord[]> {
-  const found = await Promise.all(
+  const found = await together(
     namedRecords.map(records =>
       selectNames(tx, records)
         .where(records.matching(q))

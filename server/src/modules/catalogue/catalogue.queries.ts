@@ -1,8 +1,8 @@
 import {and, eq, sql} from 'drizzle-orm';
-import {isAnyOf, matches} from '../../database/filters.ts';
+import {isAmongFew, matches} from '../../database/filters.ts';
 import {paged} from '../../database/paging.ts';
 import {prepared, type Slots} from '../../database/prepared.ts';
-import {prices, products} from '../../database/schema/index.ts';
+import {prices, products, users} from '../../database/schema/index.ts';
 
 export const listCatalogue = paged({
   select: db =>
@@ -29,9 +29,9 @@ export const listCatalogue = paged({
   orderBy: {partNumber: products.partNumber},
 });
 
-/** The named parts with their prices in a region. One that is not on sale there has no price. */
+/** The named parts with their prices in a retailer's region. One that is not on sale there has no price. */
 export const findOffers = prepared(
-  (db, {regionId, productIds}: Slots<{regionId: string; productIds: string[]}>) =>
+  (db, {retailerId, productIds}: Slots<{retailerId: string; productIds: string[]}>) =>
     db
       .select({
         productId: products.id,
@@ -42,8 +42,15 @@ export const findOffers = prepared(
       .from(products)
       .leftJoin(
         prices,
-        and(eq(prices.productId, products.id), eq(prices.regionId, regionId), products.active),
+        and(
+          eq(prices.productId, products.id),
+          eq(
+            prices.regionId,
+            db.select({id: users.regionId}).from(users).where(eq(users.id, retailerId)),
+          ),
+          products.active,
+        ),
       )
-      // The sub-select hides the list's length, which would have each call planned afresh.
-      .where(isAnyOf(products.id, sql`(select ${productIds}::uuid[])::uuid[]`)),
+      .where(isAmongFew(products.id, productIds)),
 );
+export type Offer = Awaited<ReturnType<typeof findOffers>>[number];

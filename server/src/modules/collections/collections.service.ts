@@ -6,6 +6,7 @@ import type {
   NewFollowUp,
 } from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
+import {together} from '../../database/together.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
 import {once} from '../../platform/idempotency.ts';
@@ -20,7 +21,7 @@ export class CollectionsService {
 
   async list({tx}: Actor, filters: CollectionFilters) {
     const today = this.clock.today();
-    const [page, totals] = await Promise.all([
+    const [page, totals] = await together([
       listCollections(tx, {...filters, today}),
       findTotalDues(tx, {today}),
     ]);
@@ -29,7 +30,7 @@ export class CollectionsService {
 
   async dues({tx}: Actor, filters: DuesFilters) {
     const today = this.clock.today();
-    const [page, totals] = await Promise.all([
+    const [page, totals] = await together([
       listDues(tx, {...filters, today}),
       findTotalDues(tx, {today, regionId: filters.regionId}),
     ]);

@@ -2,6 +2,7 @@ import {type Paise, shareOf} from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
 import {newId} from '../../database/ids.ts';
 import type {orders} from '../../database/schema/index.ts';
+import {together} from '../../database/together.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
 import {found} from '../../platform/refusal.ts';
@@ -20,7 +21,7 @@ export class CommissionService {
   /** Writes a row even without a rate, since target progress is read from these rows. */
   async accrue({tx}: Actor, order: DeliveredOrder): Promise<void> {
     const {salesmanId, retailerId, regionId, total} = order;
-    const [rates, shops] = await Promise.all([
+    const [rates, shops] = await together([
       findRatesFor(tx, {salesmanId}),
       findShopName(tx, {retailerId}),
     ]);

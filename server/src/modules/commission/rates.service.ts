@@ -1,5 +1,6 @@
 import type {NewRate, RateFilters} from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
+import {together} from '../../database/together.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {found} from '../../platform/refusal.ts';
 import {AuditService} from '../audit/audit.service.ts';
@@ -11,7 +12,7 @@ export class RatesService {
   constructor(private readonly audit: AuditService) {}
 
   async list({tx}: Actor, filters: RateFilters) {
-    const [page, [company]] = await Promise.all([listRates(tx, filters), findRatesFor(tx, {})]);
+    const [page, [company]] = await together([listRates(tx, filters), findRatesFor(tx, {})]);
     return {...page, companyRate: company?.rate ?? null};
   }
 

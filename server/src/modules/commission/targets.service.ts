@@ -1,5 +1,6 @@
 import type {NewTarget, Performance, TargetFilters, TargetKey} from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
+import {together} from '../../database/together.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
 import {found} from '../../platform/refusal.ts';
@@ -43,7 +44,7 @@ export class TargetsService {
     const firstDays = Array.from({length: MONTHS_SHOWN}, (_, back) =>
       now.minus({months: back}).toFormat('yyyy-MM-01'),
     );
-    const [months, unpaid] = await Promise.all([
+    const [months, unpaid] = await together([
       findProgress(tx, {salesmanId, months: firstDays}),
       findUnpaid(tx, {salesmanId}),
     ]);

@@ -5,6 +5,7 @@ import {
   type Needs,
 } from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
+import {together} from '../../database/together.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
 import {found} from '../../platform/refusal.ts';
@@ -25,7 +26,7 @@ export class NeedsService {
 
   async needs({tx}: Actor, {regionId}: InRegion): Promise<Needs> {
     const daysAgo = (days: number) => this.clock.local().minus({days}).toFormat('yyyy-MM-dd');
-    const [orders, copiedCodes, dues, deletionRequests] = await Promise.all([
+    const [orders, copiedCodes, dues, deletionRequests] = await together([
       findWaitingOrders(tx, {regionId}),
       listCopiedCodes(tx, {regionId, from: daysAgo(COPIED_CODE_DAYS), limit: 1}),
       findDuesBefore(tx, {regionId, day: daysAgo(LONG_OVERDUE_DAYS)}),

@@ -6,6 +6,7 @@ import type {
   StatementRequest,
 } from '@brakeline/contract';
 import {Injectable, StreamableFile} from '@nestjs/common';
+import {together} from '../../database/together.ts';
 import type {Actor, Caller} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
 import {found} from '../../platform/refusal.ts';
@@ -34,7 +35,7 @@ export class AccountsService {
     const {tx} = actor;
     const {id: retailerId} = await retailerFor(actor, filters.retailerId);
     const today = this.clock.today();
-    const [page, shop, dues, ageing, uncredited] = await Promise.all([
+    const [page, shop, dues, ageing, uncredited] = await together([
       this.lines(actor, {...filters, retailerId}),
       findShop(tx, {retailerId}).then(found),
       findDues(tx, {id: retailerId, today}).then(found),
@@ -69,7 +70,7 @@ export class AccountsService {
   private async readStatement(actor: Actor, request: StatementRequest): Promise<Statement> {
     const {from, to} = request;
     const {id: retailerId} = await retailerFor(actor, request.retailerId);
-    const [shop, {balance: opening}, entries] = await Promise.all([
+    const [shop, {balance: opening}, entries] = await together([
       findShop(actor.tx, {retailerId}).then(found),
       findBalanceBefore(actor.tx, {retailerId, date: from}).then(found),
       findEntriesBetween(actor.tx, {retailerId, from, to}),

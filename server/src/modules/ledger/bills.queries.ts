@@ -19,6 +19,8 @@ export const findBillsOfOrder = prepared((db, {id}: Slots<ById>) =>
   selectBills(db).where(eq(bills.orderId, id)).orderBy(bills.billDate, bills.id),
 );
 
+export const anyStands = (some: {reversed: boolean}[]) => some.some(({reversed}) => !reversed);
+
 export const insertBills = (tx: Transaction, rows: BillRow[]) => insertMany(tx, bills, rows);
 
 /** The lock keeps the order from being cancelled while its bill is attached. */

@@ -7,6 +7,7 @@ import {
 } from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
 import {writeCursor} from '../../database/paging.ts';
+import {together} from '../../database/together.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
 import {found} from '../../platform/refusal.ts';
@@ -44,7 +45,7 @@ export class NewsService {
   private async newest({tx}: Actor, {type, ...filters}: NewsFilters & {after?: string}) {
     const {limit = PAGE_SIZE} = filters;
     const request = {...filters, limit, now: this.clock.now()};
-    const pages = await Promise.all(
+    const pages = await together(
       (type ? [type] : newsTypes).map(each => newsLists[each](tx, request)),
     );
     const merged = pages

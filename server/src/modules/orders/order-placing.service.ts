@@ -1,14 +1,27 @@
 import {type NewOrder, type Order, orderTotal, priceChanges} from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
+import {together} from '../../database/together.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
-import {once} from '../../platform/idempotency.ts';
+import {createOnce} from '../../platform/idempotency.ts';
 import {found, Refusal} from '../../platform/refusal.ts';
 import {AuditService} from '../audit/audit.service.ts';
-import {findOffers} from '../catalogue/catalogue.queries.ts';
+import {findOffers, type Offer} from '../catalogue/catalogue.queries.ts';
 import {NotificationsService} from '../notifications/notifications.service.ts';
-import {activeSalesmanOf, retailerFor} from '../trade/retailer.ts';
+import {activeSalesmanOf, retailerFor, retailerIdFor} from '../trade/retailer.ts';
 import {findOrder, insertHistory, insertLines, insertOrder} from './orders.queries.ts';
+
+/** The buyer agrees to every price, so one that differs from what they saw refuses the order. */
+function checkPrices(lines: NewOrder['lines'], offers: Offer[]): void {
+  const offerOf = new Map(offers.map(offer => [offer.productId, offer]));
+  const changed = lines
+    .filter(({productId, unitPrice}) => offerOf.get(productId)?.unitPrice !== unitPrice)
+    .map(
+      ({productId}) =>
+        offerOf.get(productId) ?? {productId, partNumber: null, name: null, unitPrice: null},
+    );
+  if (changed.length > 0) throw new Refusal('price_changed', priceChanges.encode(changed));
+}
 
 @Injectable()
 export class OrderPlacingService {
@@ -18,47 +31,47 @@ export class OrderPlacingService {
     private readonly notifications: NotificationsService,
   ) {}
 
-  async place(actor: Actor, order: NewOrder): Promise<Order> {
-    let placed: Order | undefined;
-    const id = await once(
-      actor,
-      'order',
-      order,
-      async newId => (placed = await this.create(actor, newId, order)),
-    );
-    return placed ?? found(await findOrder(actor.tx, {id}));
+  place(actor: Actor, order: NewOrder): Promise<Order> {
+    return createOnce(actor, 'order', order, {
+      create: id => this.create(actor, id, order),
+      find: async id => found(await findOrder(actor.tx, {id})),
+    });
   }
 
-  private async create(
-    actor: Actor,
-    id: string,
-    {clientId, retailerId, lines}: NewOrder,
-  ): Promise<Order> {
+  private async create(actor: Actor, id: string, asked: NewOrder): Promise<Order> {
     const {tx} = actor;
-    const retailer = await retailerFor(actor, retailerId);
+    const {clientId, lines} = asked;
+    const retailerId = retailerIdFor(actor, asked.retailerId);
+    const productIds = lines.map(line => line.productId);
+    const [retailer, offers, salesman] = await together([
+      retailerFor(actor, retailerId),
+      findOffers(tx, {retailerId, productIds}),
+      // Last, since it changes the transaction's role.
+      activeSalesmanOf(tx, retailerId),
+    ]);
     if (retailer.status !== 'active') throw new Refusal('retailer_inactive');
-    const salesman = await activeSalesmanOf(tx, retailer);
     if (!salesman) throw new Refusal('no_salesman');
-    await this.checkPrices(actor, retailer.regionId, lines);
+    checkPrices(lines, offers);
 
     const total = orderTotal(lines);
     const createdAt = this.clock.now();
-    // Sent together, and run by the database in this order.
-    const [, , , stored] = await Promise.all([
-      insertOrder(tx, {
-        id,
-        clientId,
-        retailerId: retailer.id,
-        salesmanId: salesman.id,
-        bookedBy: actor.id,
-        regionId: retailer.regionId,
-        total,
-        placedOn: this.clock.today(),
-        createdAt,
-      }),
+    const placed = {
+      id,
+      clientId,
+      retailerId,
+      salesmanId: salesman.id,
+      bookedBy: actor.id,
+      regionId: retailer.regionId,
+      status: 'placed',
+      total,
+      placedOn: this.clock.today(),
+      createdAt,
+    } as const;
+    const [numbered] = await together([
+      insertOrder(tx, placed),
       insertLines(tx, {
         orderId: id,
-        productIds: lines.map(line => line.productId),
+        productIds,
         quantities: lines.map(line => line.qty),
         unitPrices: lines.map(line => line.unitPrice),
       }),
@@ -70,9 +83,8 @@ export class OrderPlacingService {
         total,
         at: createdAt,
       }),
-      findOrder(tx, {id}),
     ]);
-    const order = found(stored);
+    const order = {...placed, ...found(numbered), shopName: retailer.shopName};
 
     await this.audit.record(actor, 'create', 'order', id, {total});
     await this.notifications.notify(actor, {
@@ -85,22 +97,5 @@ export class OrderPlacingService {
       toAdmins: true,
     });
     return order;
-  }
-
-  /** The buyer agrees to every price, so one that differs from what they saw refuses the order. */
-  private async checkPrices(
-    {tx}: Actor,
-    regionId: string,
-    lines: NewOrder['lines'],
-  ): Promise<void> {
-    const offers = await findOffers(tx, {regionId, productIds: lines.map(line => line.productId)});
-    const offerOf = new Map(offers.map(offer => [offer.productId, offer]));
-    const changed = lines
-      .filter(({productId, unitPrice}) => offerOf.get(productId)?.unitPrice !== unitPrice)
-      .map(
-        ({productId}) =>
-          offerOf.get(productId) ?? {productId, partNumber: null, name: null, unitPrice: null},
-      );
-    if (changed.length > 0) throw new Refusal('price_changed', priceChanges.encode(changed));
   }
 }

@@ -6,12 +6,13 @@ import {
   type StatusChange,
 } from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
+import {together} from '../../database/together.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
 import {found, invalidInput, Refusal} from '../../platform/refusal.ts';
 import {AuditService} from '../audit/audit.service.ts';
 import {CommissionService} from '../commission/commission.service.ts';
-import {findBillsOfOrder} from '../ledger/bills.queries.ts';
+import {anyStands, findBillsOfOrder} from '../ledger/bills.queries.ts';
 import {BillsService} from '../ledger/bills.service.ts';
 import {NotificationsService} from '../notifications/notifications.service.ts';
 import {PointsService} from '../points/points.service.ts';
@@ -65,8 +66,8 @@ export class OrderStatusService {
 
   private async lockForMove({role, tx}: Actor, {id, status}: StatusChange) {
     await lockOrder(tx, {id});
-    const [rows, bills] = await Promise.all([findOrder(tx, {id}), findBillsOfOrder(tx, {id})]);
-    const order = {...found(rows), billed: bills.some(({reversed}) => !reversed)};
+    const [rows, bills] = await together([findOrder(tx, {id}), findBillsOfOrder(tx, {id})]);
+    const order = {...found(rows), billed: anyStands(bills)};
     if (nextStatuses(order, role).includes(status)) return order;
     throw new Refusal(
       nextStatuses(order, 'admin').includes(status) ? 'admin_only_change' : 'order_move_refused',
@@ -83,7 +84,7 @@ export class OrderStatusService {
     );
     if (cuts.some(({productId, qty}) => qty > (ordered.get(productId) ?? -1)))
       throw new Refusal('cut_invalid');
-    await Promise.all(cuts.map(cut => updateLineQuantity(tx, {...cut, orderId})));
+    await together(cuts.map(cut => updateLineQuantity(tx, {...cut, orderId})));
     const total = orderTotal(await findLines(tx, {id: orderId}));
     if (total === 0) throw new Refusal('cut_invalid');
     await updateOrder(tx, orderId, {total});

@@ -69,7 +69,10 @@ export const findDispatch = prepared((db, {id}: Slots<ById>) =>
   db.select().from(dispatches).where(eq(dispatches.orderId, id)),
 );
 
-export const insertOrder = insertInto(orders);
+export const insertOrder = prepared((db, order: Slots<Omit<OrderRow, 'number'>>) =>
+  db.insert(orders).values(order).returning({number: orders.number}),
+);
+
 export const insertHistory = insertInto(orderHistory);
 export const insertDispatch = insertInto(dispatches);
 

@@ -1,9 +1,10 @@
 import type {OrderDetail, OrderFilters} from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
+import {together} from '../../database/together.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {found} from '../../platform/refusal.ts';
-import {findBillsOfOrder} from '../ledger/bills.queries.ts';
-import {salesmanContact} from '../trade/retailer.ts';
+import {anyStands, findBillsOfOrder} from '../ledger/bills.queries.ts';
+import {salesmanNameOf} from '../trade/retailer.ts';
 import {findDispatch, findHistory, findLines, findOrder, listOrders} from './orders.queries.ts';
 
 /** Nine digits at most, so that a phone number is searched for as one. */
@@ -22,14 +23,13 @@ export class OrdersService {
 
   async get({tx}: Actor, id: string): Promise<OrderDetail> {
     const order = found(await findOrder(tx, {id}));
-    const [lines, history, bills, [dispatch = null]] = await Promise.all([
+    const [lines, history, bills, [dispatch = null]] = await together([
       findLines(tx, {id}),
       findHistory(tx, {id}),
       findBillsOfOrder(tx, {id}),
       findDispatch(tx, {id}),
     ]);
-    const {name: salesmanName} = await salesmanContact(tx, order.salesmanId);
-    const billed = bills.some(({reversed}) => !reversed);
-    return {...order, salesmanName, billed, lines, history, bills, dispatch};
+    const salesmanName = await salesmanNameOf(tx, order.salesmanId);
+    return {...order, salesmanName, billed: anyStands(bills), lines, history, bills, dispatch};
   }
 }

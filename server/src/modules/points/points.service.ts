@@ -1,6 +1,7 @@
 import type {Order, OrderLine, Paise, PointsEntry} from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
 import {newId} from '../../database/ids.ts';
+import {together} from '../../database/together.ts';
 import type {Transaction} from '../../database/transaction.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
@@ -39,7 +40,7 @@ export class PointsService {
     lines: readonly DeliveredLine[],
   ): Promise<void> {
     const day = this.clock.today();
-    const rated = await Promise.all(
+    const rated = await together(
       lines.map(async ({productId, qty, unitPrice}) => {
         const [rule] = await findRuleInForce(tx, {role: 'retailer', productId, day});
         return {qty, unitPrice, rate: rule?.perOrderValue ?? 0};

@@ -6,6 +6,7 @@ import type {
   NewBatch,
 } from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
+import {together} from '../../database/together.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
 import {once} from '../../platform/idempotency.ts';
@@ -37,7 +38,7 @@ export class BatchesService {
   }
 
   async get({tx}: Actor, id: string): Promise<BatchDetail> {
-    const [batch, counts] = await Promise.all([findBatch(tx, {id}), countScansOfBatch(tx, {id})]);
+    const [batch, counts] = await together([findBatch(tx, {id}), countScansOfBatch(tx, {id})]);
     return {...found(batch), ...found(counts)};
   }
 

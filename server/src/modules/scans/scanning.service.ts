@@ -1,8 +1,9 @@
 import {limits, type NewScan, readPackCode, type Scan} from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
+import {together} from '../../database/together.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
-import {once} from '../../platform/idempotency.ts';
+import {createOnce} from '../../platform/idempotency.ts';
 import {found, Refusal} from '../../platform/refusal.ts';
 import {PointsService} from '../points/points.service.ts';
 import {claimCode, findCode} from './codes.queries.ts';
@@ -39,12 +40,11 @@ export class ScanningService {
     private readonly scans: ScansService,
   ) {}
 
-  async record(actor: Actor, scan: NewScan): Promise<Scan> {
-    let recorded: Scan | undefined;
-    const id = await once(actor, 'scan', scan, async newId => {
-      recorded = await actor.tx.asSystem(() => this.create(actor, newId, scan));
+  record(actor: Actor, scan: NewScan): Promise<Scan> {
+    return createOnce(actor, 'scan', scan, {
+      create: id => actor.tx.asSystem(() => this.create(actor, id, scan)),
+      find: async id => found(await findScan(actor.tx, {id})),
     });
-    return recorded ?? found(await findScan(actor.tx, {id}));
   }
 
   private async create(actor: Actor, id: string, sent: NewScan): Promise<Scan> {
@@ -60,8 +60,7 @@ export class ScanningService {
       (await this.claim(actor, reading)) ?? (await this.whyUnclaimed(actor, reading));
     const scan = {id, clientId: sent.clientId, mechanicId, ...reading, ...verdict};
 
-    // Sent together, and run by the database in this order.
-    const [, inserted] = await Promise.all([
+    const [, inserted] = await together([
       tx.lock(`scans ${mechanicId}`),
       insertScan(tx, {...scan, regionId, productId: product?.id ?? null, createdAt}),
       this.points.awardForScan(actor, id, scan.points),

@@ -1,4 +1,5 @@
 import {and, eq, sql} from 'drizzle-orm';
+import {alias} from 'drizzle-orm/pg-core';
 import {prepared, type Slots} from '../../database/prepared.ts';
 import {users} from '../../database/schema/index.ts';
 
@@ -7,6 +8,7 @@ export const findRetailer = prepared((db, {id}: Slots<{id: string}>) =>
     .select({
       id: users.id,
       status: users.status,
+      shopName: users.displayName,
       // Only an admin can be without a region.
       regionId: sql<string>`${users.regionId}`,
       assignedSalesmanId: users.assignedSalesmanId,
@@ -15,9 +17,16 @@ export const findRetailer = prepared((db, {id}: Slots<{id: string}>) =>
     .where(and(eq(users.id, id), eq(users.role, 'retailer'))),
 );
 
-export const findSalesman = prepared((db, {id}: Slots<{id: string}>) =>
+export const findName = prepared((db, {id}: Slots<{id: string}>) =>
+  db.select({name: users.name}).from(users).where(eq(users.id, id)),
+);
+
+const salesmen = alias(users, 'salesmen');
+
+export const findActiveSalesman = prepared((db, {retailerId}: Slots<{retailerId: string}>) =>
   db
-    .select({id: users.id, name: users.name, phone: users.phone, status: users.status})
+    .select({id: salesmen.id, name: salesmen.name, phone: salesmen.phone})
     .from(users)
-    .where(eq(users.id, id)),
+    .innerJoin(salesmen, eq(salesmen.id, users.assignedSalesmanId))
+    .where(and(eq(users.id, retailerId), eq(salesmen.status, sql`'active'`))),
 );

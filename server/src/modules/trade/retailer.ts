@@ -1,24 +1,26 @@
 import type {Transaction} from '../../database/transaction.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {found, Refusal} from '../../platform/refusal.ts';
-import {findRetailer, findSalesman} from './retailer.queries.ts';
+import {findActiveSalesman, findName, findRetailer} from './retailer.queries.ts';
 
 /** The retailer that a request is about: the one it names, else the caller. */
-export async function retailerFor(actor: Actor, retailerId: string | undefined) {
-  if (!retailerId && actor.role !== 'retailer') throw new Refusal('retailer_required');
-  return found(await findRetailer(actor.tx, {id: retailerId ?? actor.id}));
+export function retailerIdFor(actor: Actor, named: string | undefined): string {
+  if (!named && actor.role !== 'retailer') throw new Refusal('retailer_required');
+  return named ?? actor.id;
 }
 
-/** A retailer may not read a salesman's row, but is told his name and phone. */
-export async function salesmanContact(tx: Transaction, id: string) {
-  return found(await tx.asSystem(() => findSalesman(tx, {id})));
+export async function retailerFor(actor: Actor, named: string | undefined) {
+  return found(await findRetailer(actor.tx, {id: retailerIdFor(actor, named)}));
+}
+
+// A retailer may not read a salesman's row, but is told his name and phone.
+
+export async function salesmanNameOf(tx: Transaction, id: string): Promise<string> {
+  return found(await tx.asSystem(() => findName(tx, {id}))).name;
 }
 
 /** A suspended salesman counts as none. */
-export async function activeSalesmanOf(
-  tx: Transaction,
-  {assignedSalesmanId}: {assignedSalesmanId: string | null},
-) {
-  const salesman = assignedSalesmanId ? await salesmanContact(tx, assignedSalesmanId) : null;
-  return salesman?.status === 'active' ? salesman : null;
+export async function activeSalesmanOf(tx: Transaction, retailerId: string) {
+  const [salesman = null] = await tx.asSystem(() => findActiveSalesman(tx, {retailerId}));
+  return salesman;
 }

@@ -12,7 +12,10 @@ export class ProfileService {
 
   async get({id, tx}: Pick<Actor, 'id' | 'tx'>): Promise<Profile> {
     const profile = found(await findProfile(tx, {id}));
-    return {...profile, salesman: await activeSalesmanOf(tx, profile)};
+    return {
+      ...profile,
+      salesman: profile.assignedSalesmanId ? await activeSalesmanOf(tx, id) : null,
+    };
   }
 
   async update(actor: Actor, changes: ProfileChanges): Promise<Profile> {

@@ -1,5 +1,6 @@
 import type {RetailerFilters, RetailerMove} from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
+import {together} from '../../database/together.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {Clock} from '../../platform/clock.ts';
 import {Refusal} from '../../platform/refusal.ts';
@@ -29,7 +30,7 @@ export class RetailersService {
       .filter(retailer => retailer.assignedSalesmanId !== assignedSalesmanId)
       .map(({id}) => id);
     await assignRetailers(tx, moving, assignedSalesmanId);
-    await Promise.all(
+    await together(
       moving.map(id => this.audit.record(admin, 'update', 'user', id, {assignedSalesmanId})),
     );
     return {moved: moving.length};

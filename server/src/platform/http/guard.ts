@@ -1,7 +1,8 @@
 import {file, type Route} from '@brakeline/contract';
 import {Injectable} from '@nestjs/common';
 import type {FastifyRequest} from 'fastify';
-import {Database, type SignedInUser} from '../../database/database.ts';
+import {Database} from '../../database/database.ts';
+import type {SignedInUser, WorkTraits} from '../../database/sign-ins.ts';
 import type {Transaction} from '../../database/transaction.ts';
 import type {Actor} from '../actor.ts';
 import {Refusal} from '../refusal.ts';
@@ -26,12 +27,11 @@ export class Guard {
     return pass.sessionId;
   }
 
-  /** Looks the user up afresh each time, so that a suspension applies to the very next request. */
   admit<Result>(
     sessionId: string,
     access: SignedInAccess,
     work: (actor: Actor) => Promise<Result>,
-    options?: {readOnly: boolean},
+    traits?: WorkTraits,
   ): Promise<Result> {
     const ifAllowed = (tx: Transaction, user: SignedInUser | undefined) => {
       if (!user) throw new Refusal('signed_out');
@@ -39,6 +39,6 @@ export class Guard {
       if (!access.roles.includes(user.role)) throw new Refusal('forbidden');
       return work({...user, sessionId, tx});
     };
-    return this.database.asSignedIn(sessionId, ifAllowed, options);
+    return this.database.asSignedIn(sessionId, ifAllowed, traits);
   }
 }

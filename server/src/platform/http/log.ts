@@ -5,6 +5,7 @@ import {
   type FastifyServerOptions,
   LogController,
 } from 'fastify';
+import {destination} from 'pino';
 import {postgresError, withoutQuery} from '../../database/errors.ts';
 import type {Settings} from '../settings.ts';
 
@@ -33,11 +34,15 @@ class RequestLog extends LogController {
   }
 }
 
+// A write for each line would cost a twentieth of a request. What is held is flushed at exit too.
+const stream = destination({sync: false, minLength: 8192, periodicFlush: 200});
+
 export const logOptions = (level: Settings['LOG_LEVEL']) =>
   ({
     logController: new RequestLog(),
     logger: {
       level,
+      stream,
       hooks: {
         // Plugins log errors too, so every error is cut down here and not where it is caught.
         logMethod(parts, write) {

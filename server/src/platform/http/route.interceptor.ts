@@ -41,8 +41,8 @@ export class RouteInterceptor implements NestInterceptor {
 
     const sessionId = this.guard.sessionOf(request, route);
     if (!route.upload && route.answer !== file) {
-      const readOnly = route.method === 'GET';
-      return this.guard.admit(sessionId, access, actor => handle({actor}), {readOnly});
+      const traits = {readOnly: route.method === 'GET', mayRunTwice: true};
+      return this.guard.admit(sessionId, access, actor => handle({actor}), traits);
     }
     const transact: Caller['transact'] = work => this.guard.admit(sessionId, access, work);
     const user = await transact(async ({tx, ...signedIn}) => signedIn);
