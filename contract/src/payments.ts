@@ -78,7 +78,7 @@ export const paymentRoutes = defineRoutes({
   list: {
     method: 'GET',
     path: '/payments',
-    summary: 'Payments, newest first',
+    summary: 'Payments, the latest paid first',
     input: paymentFilters,
     answer: pageOf(payment),
   },

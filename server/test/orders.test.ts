@@ -253,14 +253,14 @@ describe('moving an order', () => {
 
 test('the list filters by number, shop, status and company day', async () => {
   const retailer = await company.addRetailer({shopName: 'Kaveri Spares'});
-  company.clock.moveTo('2026-01-31T18:35:00Z');
-  const february = await company.addOrder(retailer);
   company.clock.moveTo('2026-01-31T18:25:00Z');
   const january = await company.addOrder(retailer, {status: 'confirmed'});
+  company.clock.moveTo('2026-01-31T18:35:00Z');
+  const february = await company.addOrder(retailer);
   const numbers = async query =>
     (await company.admin.all('/orders', query)).map(({number}) => number);
 
-  expect(await numbers({q: 'spares kaveri', limit: 1})).toEqual([january.number, february.number]);
+  expect(await numbers({q: 'spares kaveri', limit: 1})).toEqual([february.number, january.number]);
   expect(await numbers({q: `#${january.number}`})).toEqual([january.number]);
   expect(await numbers({retailerId: retailer.id, status: 'placed'})).toEqual([february.number]);
   expect(await numbers({from: '2026-02-01', to: '2026-02-01'})).toEqual([february.number]);

@@ -24,6 +24,6 @@ export const within = (day: SQLWrapper, {from, to}: {from?: SQL | string; to?: S
 export const isAnyOf = (column: SQLWrapper, list: SQL | readonly string[]) =>
   sql`${column} = any(${Array.isArray(list) ? sql.param(list) : list})`;
 
-/** For a short list of ids. The sub-select hides its length, which would have each call planned afresh. */
-export const isAmongFew = (column: SQLWrapper, ids: SQL) =>
+/** `isAnyOf` for ids. The sub-select hides how many there are, which would have each call planned afresh. */
+export const isAmong = (column: SQLWrapper, ids: SQL) =>
   isAnyOf(column, sql`(select ${ids}::uuid[])::uuid[]`);

@@ -27,9 +27,11 @@ export const writeCursor = (values: unknown[]) =>
   Buffer.from(values.join('\0')).toString('base64url');
 const readCursor = (cursor: string) => Buffer.from(cursor, 'base64url').toString().split('\0');
 
+const typeOf = (column: Column) => sql.raw(column.getSQLType());
+
 /** A planner that sees where a page starts makes a new plan for every call. */
 const unseen = (value: Placeholder, column: SQLWrapper) =>
-  is(column, Column) ? sql`(select ${value}::${sql.raw(column.getSQLType())})` : value;
+  is(column, Column) ? sql`(select ${value}::${typeOf(column)})` : value;
 
 type RowOf<Query extends PgSelect> = Query['_']['result'][number];
 
@@ -39,6 +41,11 @@ interface List<Filters, Query extends PgSelect> {
   /** Selected fields, never null, that together tell any two rows apart. */
   orderBy: Record<string, SQLWrapper>;
   descending?: boolean;
+  /**
+   * A filter on a column that leads an index of its own, such as a status. Most rows share one
+   * value, so the planner would walk the whole list for a rare one unless held to that index.
+   */
+  byIndex?: {filter: keyof Filters; column: Column};
 }
 
 /** A list that is read from where its last page ended, so that a late page costs what the first does. */
@@ -49,13 +56,23 @@ export function paged<Filters extends object, Query extends PgSelect>(list: List
   const afterLastSeen = sql`${columns} ${sql.raw(list.descending ? '<' : '>')} ${lastSeen}`;
 
   const readUpTo = (rows: number) =>
-    prepared((db, slots: Slots<Filters>) =>
-      list
+    prepared((db, slots: Slots<Filters>) => {
+      const {filter, column} = list.byIndex ?? {};
+      const value = filter && slots[filter];
+      const leading = column && value ? [column] : [];
+      return list
         .select(db, slots)
-        .where(and(...list.where(slots), 'last0' in slots ? afterLastSeen : undefined))
-        .orderBy(...columns.map(list.descending ? desc : asc))
-        .limit(rows),
-    );
+        .where(
+          and(
+            ...list.where(slots),
+            // After a plain `=` the planner would drop the column from the order.
+            ...leading.map(led => sql`${led} = any(array[${value}::${typeOf(led)}])`),
+            'last0' in slots ? afterLastSeen : undefined,
+          ),
+        )
+        .orderBy(...[...leading, ...columns].map(list.descending ? desc : asc))
+        .limit(rows);
+    });
   const readers = new Map<number, ReturnType<typeof readUpTo>>();
 
   return async (

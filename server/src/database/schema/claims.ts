@@ -3,6 +3,7 @@ import {type SQL, sql} from 'drizzle-orm';
 import {
   boolean,
   check,
+  date,
   index,
   integer,
   pgEnum,
@@ -56,6 +57,10 @@ export const claims = pgTable(
     incentiveTitle: text(),
     pointsCost: integer(),
     scanId: uuid().references(() => scans.id),
+    // Copied from the scan, where they never change, so that counting complaints reads no scans.
+    scanBatchId: uuid(),
+    scanRegionId: uuid(),
+    scanReceivedOn: date(),
     description: text().notNull(),
     status: claimStatus().notNull().default('submitted'),
     decisionReason: text(),

@@ -77,13 +77,13 @@ export const payments = pgTable(
   },
   table => {
     const trade = tradeOf(table.retailerId);
+    const inOrder = [table.paidOn, table.createdAt, table.id] as const;
     const record = (rows: SQL) =>
       sql`${rows} and ${isMe(table.recordedBy)} and ${table.status} = 'pending_verification'`;
     return [
-      index('payments_by_time').on(table.createdAt, table.id),
-      index('payments_by_retailer').on(table.retailerId, table.createdAt, table.id),
-      index('payments_by_status').on(table.status, table.createdAt, table.id),
-      index('payments_by_day').on(table.paidOn),
+      index('payments_by_retailer').on(table.retailerId, ...inOrder),
+      index('payments_by_status').on(table.status, ...inOrder),
+      index('payments_by_day').on(...inOrder),
       index('payments_by_amount').on(table.retailerId, table.amount),
       uploadIndex('payments_by_receipt', table.receiptUrl),
       check('payment_is_positive', sql`${table.amount} > 0`),

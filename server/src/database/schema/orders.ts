@@ -46,9 +46,9 @@ export const orders = pgTable(
     });
     return [
       uniqueIndex('orders_by_number').on(table.number),
-      index('orders_by_retailer').on(table.retailerId, table.number),
-      index('orders_by_status').on(table.status, table.number),
-      index('orders_by_day').on(table.placedOn),
+      index('orders_by_retailer').on(table.retailerId, table.placedOn, table.number),
+      index('orders_by_status').on(table.status, table.placedOn, table.number),
+      index('orders_by_day').on(table.placedOn, table.number),
       ...allow({
         select: trade,
         insert: {admin: anyRow, salesman: place(trade.salesman), retailer: place(trade.retailer)},

@@ -1,5 +1,5 @@
 import {and, eq, sql} from 'drizzle-orm';
-import {isAmongFew, matches} from '../../database/filters.ts';
+import {isAmong, matches} from '../../database/filters.ts';
 import {paged} from '../../database/paging.ts';
 import {prepared, type Slots} from '../../database/prepared.ts';
 import {prices, products, users} from '../../database/schema/index.ts';
@@ -51,6 +51,6 @@ export const findOffers = prepared(
           products.active,
         ),
       )
-      .where(isAmongFew(products.id, productIds)),
+      .where(isAmong(products.id, productIds)),
 );
 export type Offer = Awaited<ReturnType<typeof findOffers>>[number];

@@ -51,8 +51,8 @@ export class ClaimsService {
   private async create(actor: Actor, id: string, claim: NewClaim): Promise<void> {
     const {tx} = actor;
     const {kind, incentiveId, pointsCost, scanId, description = '', photoUrls = []} = claim;
-    if (scanId && !(await findLinkedScans(tx, [scanId])).has(scanId))
-      throw new Refusal('not_found');
+    const scan = scanId ? (await findLinkedScans(tx, [scanId])).get(scanId) : undefined;
+    if (scanId && !scan) throw new Refusal('not_found');
     await this.media.attach(actor, photoUrls);
     const terms =
       kind === 'redemption' && incentiveId
@@ -64,6 +64,9 @@ export class ClaimsService {
       userId: actor.id,
       kind,
       scanId,
+      scanBatchId: scan?.batchId,
+      scanRegionId: scan?.regionId,
+      scanReceivedOn: scan?.receivedOn,
       description,
       createdAt: this.clock.now(),
     });

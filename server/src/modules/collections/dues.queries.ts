@@ -1,6 +1,6 @@
-import type {CollectionFilters, DuesFilters} from '@brakeline/contract';
+import type {AgeingBucket, CollectionFilters, DuesFilters, Paise} from '@brakeline/contract';
 import {desc, eq, gt, lt, or, type SQL, type SQLWrapper, sql} from 'drizzle-orm';
-import {equals, isAnyOf, matches} from '../../database/filters.ts';
+import {equals, isAmong, matches} from '../../database/filters.ts';
 import {paged} from '../../database/paging.ts';
 import {prepared, type Slots} from '../../database/prepared.ts';
 import {followUps, openItems, users} from '../../database/schema/index.ts';
@@ -17,23 +17,29 @@ const owedSum = orZero(sql`sum(${openItems.open})`);
 const overdueSum = (today: SQL) =>
   orZero(sql`sum(${openItems.open}) filter (where ${lt(openItems.dueDate, today)})`);
 
+/** As a sub-select, this is worked out only for the retailers on the page. */
+function ageingOfListed(today: SQL) {
+  const buckets = Object.entries(ageingSums(today)).map(
+    ([name, sum]) => sql`${name}::text, ${sum}`,
+  );
+  return sql<Record<AgeingBucket, Paise>>`(
+    select json_build_object(${sql.join(buckets, sql`, `)}) from ${openItems}
+    where ${eq(openItems.retailerId, users.id)})`;
+}
+
 /** The sums of every retailer who owes, and the columns of a list that joins them to `users`. */
 function debtors(db: Db, today: SQL) {
-  const ageing = ageingSums(today);
   const dues = db
     .select({
       retailerId: openItems.retailerId,
       owed: owedSum.as('owed'),
       overdue: overdueSum(today).as('overdue'),
       mostDaysLate: sql`max(${daysLate(today)})`.as('most_days_late'),
-      notDue: ageing.notDue.as('not_due'),
-      days1To30: ageing.days1To30.as('days_1_to_30'),
-      days31To60: ageing.days31To60.as('days_31_to_60'),
-      days61To90: ageing.days61To90.as('days_61_to_90'),
-      over90: ageing.over90.as('over_90'),
     })
     .from(openItems)
     .groupBy(openItems.retailerId)
+    // Already in the order of Dues, so that only a page of them is joined.
+    .orderBy(desc(owedSum), desc(openItems.retailerId))
     .as('dues');
   const columns = {
     retailerId: users.id,
@@ -41,13 +47,7 @@ function debtors(db: Db, today: SQL) {
     phone: users.phone,
     owed: orZero(dues.owed),
     overdue: orZero(dues.overdue),
-    ageing: {
-      notDue: orZero(dues.notDue),
-      days1To30: orZero(dues.days1To30),
-      days31To60: orZero(dues.days31To60),
-      days61To90: orZero(dues.days61To90),
-      over90: orZero(dues.over90),
-    },
+    ageing: ageingOfListed(today),
   };
   return {dues, columns};
 }
@@ -68,11 +68,11 @@ export const listDues = searchedByShop(
         .$dynamic();
     },
     where: ({shopIds, regionId, lateBy}) => [
-      shopIds && isAnyOf(sql`dues.retailer_id`, shopIds),
+      shopIds && isAmong(sql`dues.retailer_id`, shopIds),
       equals(users.regionId, regionId),
       lateBy && sql`most_days_late > ${lateBy}`,
     ],
-    orderBy: {owed, retailerId: users.id},
+    orderBy: {owed: sql`owed`, retailerId: sql`dues.retailer_id`},
     descending: true,
   }),
 );

@@ -51,10 +51,10 @@ export const listPayments = searchedByShop(
       filters.shopIds && isAnyOf(payments.retailerId, filters.shopIds),
       equals(payments.retailerId, filters.retailerId),
       equals(payments.regionId, filters.regionId),
-      equals(payments.status, filters.status),
       within(payments.paidOn, filters),
     ],
-    orderBy: {createdAt: payments.createdAt, id: payments.id},
+    byIndex: {filter: 'status', column: payments.status},
+    orderBy: {paidOn: payments.paidOn, createdAt: payments.createdAt, id: payments.id},
     descending: true,
   }),
 );

@@ -1,5 +1,5 @@
 import {and, ne, or, sql} from 'drizzle-orm';
-import {isAmongFew} from '../../database/filters.ts';
+import {isAmong} from '../../database/filters.ts';
 import {prepared, type Slots} from '../../database/prepared.ts';
 import {notifications, pushRegistrations, users} from '../../database/schema/index.ts';
 
@@ -11,7 +11,7 @@ type Telling = Omit<typeof notifications.$inferSelect, 'userId'> & {
 
 /** Stores a notification for each recipient, and gives their sign-ins that can take a push. */
 export const insertNotifications = prepared((db, given: Slots<Telling>) => {
-  const isNamed = isAmongFew(users.id, given.to);
+  const isNamed = isAmong(users.id, given.to);
   const isAdmin = sql`${users.role} = 'admin' and ${users.status} = 'active'`;
   const recipients = db.$with('recipients').as(
     db

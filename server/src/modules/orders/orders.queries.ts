@@ -38,11 +38,11 @@ export const listOrders = searchedByShop(
       equals(orders.number, filters.number),
       equals(orders.retailerId, filters.retailerId),
       equals(orders.regionId, filters.regionId),
-      equals(orders.status, filters.status),
       filters.otherThan && sql`${orders.status} <> ${filters.otherThan}`,
       within(orders.placedOn, filters),
     ],
-    orderBy: {number: orders.number},
+    byIndex: {filter: 'status', column: orders.status},
+    orderBy: {placedOn: orders.placedOn, number: orders.number},
     descending: true,
   }),
 );

@@ -1,4 +1,3 @@
-import type {LinkedScan} from '@brakeline/contract';
 import {eq} from 'drizzle-orm';
 import {isAnyOf} from '../../database/filters.ts';
 import {prepared, type Slots} from '../../database/prepared.ts';
@@ -13,6 +12,9 @@ const findScans = prepared((db, {ids}: Slots<{ids: string[]}>) =>
       result: scans.result,
       recalled: scans.recalled,
       scannedAt: scans.scannedAt,
+      batchId: scans.batchId,
+      regionId: scans.regionId,
+      receivedOn: scans.receivedOn,
       product: {partNumber: products.partNumber, name: products.name},
     })
     .from(scans)
@@ -21,11 +23,8 @@ const findScans = prepared((db, {ids}: Slots<{ids: string[]}>) =>
 );
 
 /** Those of the scans that the caller may read. Retailers have no grant on them, so lists cannot join. */
-export async function findLinkedScans(
-  tx: Transaction,
-  scanIds: readonly (string | null)[],
-): Promise<Map<string | null, LinkedScan>> {
+export async function findLinkedScans(tx: Transaction, scanIds: readonly (string | null)[]) {
   const ids = scanIds.filter(id => id !== null);
   const rows = tx.role === 'retailer' || ids.length === 0 ? [] : await findScans(tx, {ids});
-  return new Map(rows.map(scan => [scan.id, scan]));
+  return new Map<string | null, (typeof rows)[number]>(rows.map(scan => [scan.id, scan]));
 }

@@ -1,15 +1,19 @@
 import type {WatchFilters} from '@brakeline/contract';
-import {and, count, countDistinct, eq, not, sql} from 'drizzle-orm';
+import {and, count, countDistinct, eq, not, sql, type SQLWrapper} from 'drizzle-orm';
 import {equals, isAnyOf, within} from '../../database/filters.ts';
 import {paged} from '../../database/paging.ts';
 import {prepared, type Slots} from '../../database/prepared.ts';
 import {claims, products, qrBatches, qrCodes, regions, scans} from '../../database/schema/index.ts';
 import {isComplaint} from './scans.queries.ts';
 
-const isWatched = (filters: Slots<WatchFilters>) =>
-  and(equals(scans.regionId, filters.regionId), within(scans.receivedOn, filters));
+const isWatched = (
+  filters: Slots<WatchFilters>,
+  regionId: SQLWrapper = scans.regionId,
+  day: SQLWrapper = scans.receivedOn,
+) => and(equals(regionId, filters.regionId), within(day, filters));
 
-const lastSeenOn = sql<string>`max(${scans.receivedOn})`.as('last_seen_on');
+const latest = (day: SQLWrapper) => sql<string>`max(${day})`.as('last_seen_on');
+const lastSeenOn = latest(scans.receivedOn);
 
 /** Each list is ranked by the count that its sub-select gives this name. */
 const RANK = 'rank';
@@ -17,15 +21,21 @@ const rank = sql`${sql.identifier(RANK)}`;
 
 export const listCopiedCodes = paged({
   select: (db, filters: Slots<WatchFilters>) => {
-    const seen = db
-      .select({
-        code: scans.code,
-        mechanics: sql`${countDistinct(scans.mechanicId)} + 1`.mapWith(Number).as(RANK),
-        lastSeenOn,
-      })
+    // Grouping twice follows the index, where a distinct count would sort each code's rows.
+    const byMechanic = db
+      .select({code: scans.code, lastSeenOn})
       .from(scans)
       .where(and(not(scans.firstScannedByYou), isWatched(filters)))
-      .groupBy(scans.code)
+      .groupBy(scans.code, scans.mechanicId)
+      .as('by_mechanic');
+    const seen = db
+      .select({
+        code: byMechanic.code,
+        mechanics: sql`${count()} + 1`.mapWith(Number).as(RANK),
+        lastSeenOn: latest(byMechanic.lastSeenOn),
+      })
+      .from(byMechanic)
+      .groupBy(byMechanic.code)
       .as('seen');
     return db.select().from(seen).$dynamic();
   },
@@ -81,11 +91,14 @@ export const listSuspectRegions = paged({
 export const listReportedBatches = paged({
   select: (db, filters: Slots<WatchFilters>) => {
     const seen = db
-      .select({batchId: scans.batchId, complaints: count().as(RANK), lastSeenOn})
+      .select({
+        batchId: claims.scanBatchId,
+        complaints: count().as(RANK),
+        lastSeenOn: latest(claims.scanReceivedOn),
+      })
       .from(claims)
-      .innerJoin(scans, eq(scans.id, claims.scanId))
-      .where(and(isComplaint, isWatched(filters)))
-      .groupBy(scans.batchId)
+      .where(and(isComplaint, isWatched(filters, claims.scanRegionId, claims.scanReceivedOn)))
+      .groupBy(claims.scanBatchId)
       .as('seen');
     return db
       .select({

@@ -1,6 +1,6 @@
 import type {ById, Scan, ScanFilters} from '@brakeline/contract';
 import {and, count, eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
-import {equals, isAnyOf, matches, within} from '../../database/filters.ts';
+import {equals, matches, within} from '../../database/filters.ts';
 import {paged} from '../../database/paging.ts';
 import {prepared, type Slots} from '../../database/prepared.ts';
 import {claims, products, qrBatches, regions, scans, users} from '../../database/schema/index.ts';
@@ -25,7 +25,8 @@ export const findScan = prepared((db, {id}: Slots<ById>) =>
 );
 
 export const isComplaint = sql`${claims.kind} = 'product_issue' and ${claims.scanId} is not null`;
-const reportedScans = sql`array(select ${claims.scanId} from ${claims} where ${isComplaint})`;
+const isReported = sql`exists (
+  select from ${claims} where ${claims.scanId} = ${scans.id} and ${isComplaint})`;
 
 type ScanSearch = Omit<ScanFilters, 'result'> & Partial<Pick<Scan, 'code' | 'result' | 'recalled'>>;
 
@@ -51,11 +52,11 @@ export const listScans = paged({
     equals(scans.mechanicId, filters.mechanicId),
     equals(scans.regionId, filters.regionId),
     equals(scans.batchId, filters.batchId),
-    equals(scans.result, filters.result),
     equals(scans.recalled, filters.recalled),
-    filters.reported && isAnyOf(scans.id, reportedScans),
+    filters.reported && isReported,
     within(scans.receivedOn, filters),
   ],
+  byIndex: {filter: 'result', column: scans.result},
   orderBy: {receivedOn: scans.receivedOn, id: scans.id},
   descending: true,
 });
