@@ -42,6 +42,15 @@ const CategoryChips = memo(({categories, value, onChange}: CategoryChipsProps) =
   );
 });
 
+const PricesAsOf = memo(({instant}: {instant: string}) => {
+  const {t} = useTranslation();
+  return (
+    <Text variant="small" weight="medium" className="-my-1">
+      {t('catalogue.pricesAsOf', {time: formatInstant(instant)})}
+    </Text>
+  );
+});
+
 export function Catalogue({buyer, onViewCart}: CatalogueProps) {
   const {t} = useTranslation();
   const [typed, setTyped] = useState('');
@@ -68,13 +77,7 @@ export function Catalogue({buyer, onViewCart}: CatalogueProps) {
           <CategoryChips categories={categories} value={category} onChange={setCategory} />
         </>
       }
-      header={
-        !!pricesAsOf && (
-          <Text variant="small" weight="medium" className="-my-1">
-            {t('catalogue.pricesAsOf', {time: formatInstant(pricesAsOf)})}
-          </Text>
-        )
-      }
+      header={!!pricesAsOf && <PricesAsOf instant={pricesAsOf} />}
       searching={!!(q || category)}
       filterKey={`${category} ${q}`}
       empty={{

@@ -1,5 +1,4 @@
 import {resolve} from 'node:path/posix';
-import {remembering} from './remembering.ts';
 import {MOST_CELLS, sheetTooBig, tidy} from './sheet.ts';
 import {type Attributes, readZippedXml, type XmlListener} from './zipped-xml.ts';
 
@@ -18,13 +17,12 @@ export interface Outline {
 }
 
 /** Gives a text as it was typed, in a copy: a slice would keep the XML around it in memory. */
-export const textReader = () =>
-  remembering(stored => {
-    const text = stored.replace(/_x([\dA-Fa-f]{4})_/g, (_escape, hex: string) =>
-      String.fromCharCode(parseInt(hex, 16)),
-    );
-    return Buffer.from(tidy(text)).toString();
-  });
+export function asTyped(stored: string): string {
+  const text = stored.replace(/_x([\dA-Fa-f]{4})_/g, (_escape, hex: string) =>
+    String.fromCharCode(parseInt(hex, 16)),
+  );
+  return Buffer.from(tidy(text)).toString();
+}
 
 export async function readOutline(content: Buffer): Promise<Outline> {
   const outline: Outline = {sheetNames: new Map(), sharedTexts: [], formats: [], from1904: false};
@@ -32,7 +30,6 @@ export async function readOutline(content: Buffer): Promise<Outline> {
   const paths = new Map<string | undefined, string>();
   const formatCodes = new Map(BUILT_IN_DATE_FORMATS.map(id => [id, 'd-m-y']));
   const formatIds: string[] = [];
-  const readText = textReader();
   let inCellStyles = false;
   let runs = '';
 
@@ -56,7 +53,7 @@ export async function readOutline(content: Buffer): Promise<Outline> {
     close(name, text) {
       if (name === 't') runs += text;
       if (name !== 'si') return;
-      if (outline.sharedTexts.push(readText(runs)) > MOST_CELLS) throw sheetTooBig();
+      if (outline.sharedTexts.push(asTyped(runs)) > MOST_CELLS) throw sheetTooBig();
       runs = '';
     },
   };

@@ -6,7 +6,7 @@ import {unusableFile} from '../faults.ts';
 import {remembering} from './remembering.ts';
 import {type Line, MOST_CELLS, MOST_LINES, type Sheet, sheetTooBig, tooManyRows} from './sheet.ts';
 import {numberReader} from './xlsx-numbers.ts';
-import {type Outline, readOutline, textReader} from './xlsx-outline.ts';
+import {asTyped, type Outline, readOutline} from './xlsx-outline.ts';
 import {type Attributes, readZippedXml, type XmlListener} from './zipped-xml.ts';
 
 const NO_RESULT = '#N/A';
@@ -28,12 +28,13 @@ function columnOf(address: string): number {
 }
 
 function cellReader({sharedTexts, formats, from1904}: Outline) {
-  const readText = textReader();
-  const numbersOf = remembering(format => numberReader(format, from1904));
+  const readText = remembering(asTyped);
+  const unstyled = numberReader('', from1904);
+  const byStyle = formats.map(remembering(format => numberReader(format, from1904)));
   return ({tag: {t: type = 'n', s: style = '0'}, content, isFormula}: Cell): string => {
     if (type === 'e' || (type === 'n' && isFormula && !content)) return NO_RESULT;
     if (!content) return '';
-    if (type === 'n') return numbersOf(formats[Number(style)] ?? '')(Number(content));
+    if (type === 'n') return (byStyle[Number(style)] ?? unstyled)(Number(content));
     if (type === 's') return sharedTexts[Number(content)] ?? NO_RESULT;
     if (type === 'b') return content === '1' ? 'TRUE' : 'FALSE';
     return type === 'd' ? content.slice(0, 10) : readText(content);
