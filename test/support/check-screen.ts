@@ -28,31 +28,39 @@ async function showIn(page, language, colorScheme) {
   await page.waitForTimeout(250);
 }
 
-async function savePictures(page, file) {
-  const before = await page.locator('html').getAttribute('lang');
+const expectAccessible = (page, name) =>
+  // A toast that is fading has no steady colour, so a fault counts only if it lasts.
+  expect
+    .configure({soft: true})
+    .poll(() => accessFaults(page), {message: `access faults in ${name}`})
+    .toEqual([]);
+
+async function checkEveryLook(page, name, folder) {
+  const before = await page.evaluate(() => ({
+    language: document.documentElement.lang,
+    theme: window.matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light',
+  }));
   const pictures = [];
   for (const language of ['en', 'hi']) {
     for (const theme of ['light', 'dark']) {
       await showIn(page, language, theme);
       pictures.push(await page.screenshot());
+      await expectAccessible(page, `${name} (${language}, ${theme})`);
     }
   }
-  await showIn(page, before, null);
+  await showIn(page, before.language, before.theme);
   const across = page.viewportSize().width > 600 ? 2 : 4;
-  await mkdir(path.dirname(file), {recursive: true});
-  await sharp(pictures, {join: {across, shim: GAP, background: 'gray'}}).toFile(file);
+  await mkdir(folder, {recursive: true});
+  await sharp(pictures, {join: {across, shim: GAP, background: 'gray'}}).toFile(
+    path.join(folder, `${name}.png`),
+  );
 }
 
 /**
- * Checks what is showing against WCAG AA. If SCREENSHOTS names a folder, it also saves `name`.png
- * there: both themes and both languages, side by side.
+ * Checks what is showing against WCAG AA. If SCREENSHOTS names a folder, it checks both themes and
+ * both languages, and saves them there side by side as `name`.png.
  */
-export async function checkScreen(page, name) {
+export function checkScreen(page, name) {
   const folder = process.env.SCREENSHOTS;
-  if (folder) await savePictures(page, path.join(folder, `${name}.png`));
-  // A toast that is fading has no steady colour, so a fault counts only if it lasts.
-  await expect
-    .configure({soft: true})
-    .poll(() => accessFaults(page), {message: `access faults in ${name}`})
-    .toEqual([]);
+  return folder ? checkEveryLook(page, name, folder) : expectAccessible(page, name);
 }

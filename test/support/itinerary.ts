@@ -36,15 +36,14 @@ export const itinerary = {
 /** These show what is on the device, so they have no failure to show. */
 const SELF_SUFFICIENT = /^(.*cart|scan|new-claim|manage|spreadsheets|profile|outbox)$/;
 
+const OF_A_SHOP = /^(retailers|book|users)\//;
+
 /** The id with which this user can open `path`. */
 async function recordFor(path, user, admin) {
   const first = async (list, filters) => (await user.get(list, filters)).items[0];
+  if (OF_A_SHOP.test(path)) return (await first('/orders', {status: 'delivered'})).retailerId;
   const [area] = path.split('/');
   switch (area) {
-    case 'retailers':
-    case 'book':
-    case 'users':
-      return (await first('/orders', {status: 'delivered'})).retailerId;
     case 'orders':
       return (await first('/orders', {status: 'delivered'})).id;
     case 'recalls':
@@ -56,11 +55,21 @@ async function recordFor(path, user, admin) {
   }
 }
 
+const stopAt = (role, path, id) => ({
+  name: `${role}-${path.replace(/\W+/g, '-')}`,
+  address: path.replace(/:\w+/, id),
+  reads: !SELF_SUFFICIENT.test(path),
+});
+
 export const stopsOf = (user, admin) =>
   Promise.all(
-    itinerary[user.role].map(async path => ({
-      name: `${user.role}-${path.replace(/\W+/g, '-')}`,
-      address: path.includes(':') ? path.replace(/:\w+/, await recordFor(path, user, admin)) : path,
-      reads: !SELF_SUFFICIENT.test(path),
-    })),
+    itinerary[user.role].map(async path =>
+      stopAt(user.role, path, path.includes(':') && (await recordFor(path, user, admin))),
+    ),
   );
+
+/** The screens that open in a company with one shop and no other record. */
+export const stopsWithoutRecords = (role, shop) =>
+  itinerary[role]
+    .filter(path => !path.includes(':') || OF_A_SHOP.test(path))
+    .map(path => stopAt(role, path, shop.id));

@@ -1,5 +1,7 @@
 import {expect} from '@playwright/test';
 
+const LOADING = /Loading|लोड हो रहा है/;
+
 const isRead = url => !/^\/(app|auth|dev|health|me)\b/.test(new URL(url).pathname);
 
 /** Capitals alone, as in GST or a part number, are the same in both languages. */
@@ -47,7 +49,7 @@ export class Tourist {
     await expect(async () => {
       await this.drawn();
       expect(this.underWay.size).toBe(0);
-      expect(await page.getByRole('progressbar', {name: 'Loading'}).count()).toBe(0);
+      expect(await page.getByRole('progressbar', {name: LOADING}).count()).toBe(0);
     }).toPass({intervals: [50], timeout: 30_000});
     expect(page.url()).toContain(`/app/${address}`);
   }
@@ -61,16 +63,17 @@ export class Tourist {
     return this.page.unroute(isRead);
   }
 
-  /** Everything that the screen says or reads out, in that language. */
-  async read(language) {
-    const speak = code =>
-      this.page.evaluate(async to => {
-        await window.i18n.changeLanguage(to);
-      }, code);
-    await speak(language);
+  async speak(language) {
+    await this.page.evaluate(async code => {
+      await window.i18n.changeLanguage(code);
+    }, language);
     await expect(this.page.locator('html')).toHaveAttribute('lang', language);
     await this.drawn();
-    const text = await this.page.evaluate(() =>
+  }
+
+  /** Everything that the screen says or reads out. */
+  read() {
+    return this.page.evaluate(() =>
       Array.from(document.body.querySelectorAll('*'))
         .filter(element => element.checkVisibility({visibilityProperty: true}))
         .flatMap(element => [
@@ -80,8 +83,6 @@ export class Tourist {
         ])
         .join(' '),
     );
-    await speak('en');
-    return text;
   }
 
   untranslatedIn(text) {
