@@ -1,6 +1,7 @@
 import {
   askForCode,
   checkScreen,
+  choose,
   enterCode,
   expect,
   press,
@@ -25,6 +26,9 @@ test('acceptance 1: an unknown number is told that the company issues accounts',
   await expect(page.getByRole('button')).toHaveText(['Send code']);
   await expect(page.getByRole('link')).toHaveCount(0);
   await checkScreen(page, 'sign-in-unknown');
+
+  await choose(page, 'हिन्दी');
+  await expect(page.getByRole('alert')).toContainText('अकाउंट कंपनी बनाती है');
 });
 
 test('signs in by phone after a wrong code, and stays signed in', async ({company, openAs}) => {

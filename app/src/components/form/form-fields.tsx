@@ -95,7 +95,7 @@ function FormField({field, form}: {field: Field; form: FieldForm}) {
       </View>
       {error && (
         <Text role="alert" aria-live="polite" variant="caption" tone="danger">
-          {error.message}
+          {form.errorText(name)}
         </Text>
       )}
       {!error && !labelsItself && !!hint && <Text variant="caption">{hint}</Text>}

@@ -13,6 +13,9 @@ import {useUploads} from './use-uploads';
 
 export type FieldForm = ReturnType<typeof useFieldForm>;
 
+/** Called on each render, since the language can change under a form, as at sign-in. */
+type Wording = () => string;
+
 /** `lines.2.qty` belongs to the field `lines`. */
 const problemIn = (problems: FieldProblem[], name: string) =>
   problems.find(({field}) => field.split('.')[0] === name);
@@ -21,12 +24,12 @@ function refusalOf(
   name: string,
   error: unknown,
   errorFields: Record<string, string | undefined> = {},
-) {
+): Wording | undefined {
   if (!isFailure(error)) return undefined;
-  if (errorFields[error.code] === name) return failureText(error);
+  if (errorFields[error.code] === name) return () => failureText(error);
   if (error.code !== 'invalid_input' || !Array.isArray(error.details)) return undefined;
   const problem = problemIn(error.details, name);
-  return problem && problemText(problem);
+  return problem && (() => problemText(problem));
 }
 
 export function useFieldForm<Schema extends z.ZodObject>(
@@ -36,7 +39,8 @@ export function useFieldForm<Schema extends z.ZodObject>(
   const {schema, fields, fixed, errorFields, onSubmit, successMessage} = config;
   const [initial] = useState<FieldValues>(config.initial ?? {});
   const [clientId, setClientId] = useState(() => uuid());
-  const [failure, setFailure] = useState<string>();
+  const [failure, setFailure] = useState<{wording: Wording}>();
+  const [wordings] = useState(() => new Map<string, Wording>());
   const [sending, setSending] = useState(false);
   const uploads = useUploads();
   const underWay = useRef(false);
@@ -65,9 +69,9 @@ export function useFieldForm<Schema extends z.ZodObject>(
       const errors = fieldsFor(values).flatMap(({name, kind}) => {
         const problem = problemIn(problems, name);
         const uploading = kind === 'photos' && localFiles(values[name]).length > 0;
-        return problem && !uploading
-          ? [[name, {type: problem.code, message: problemText(problem)}]]
-          : [];
+        if (!problem || uploading) return [];
+        wordings.set(name, () => problemText(problem));
+        return [[name, {type: problem.code}]];
       });
       return errors.length > 0
         ? {values: {}, errors: Object.fromEntries(errors)}
@@ -90,20 +94,22 @@ export function useFieldForm<Schema extends z.ZodObject>(
   }
 
   function show(error: unknown) {
-    const refusals = fieldsFor(form.getValues())
-      .map(({name}) => ({name, message: refusalOf(name, error, errorFields)}))
-      .filter(({message}) => message);
-    refusals.forEach(({name, message}, place) =>
-      form.setError(name, {message}, {shouldFocus: place === 0}),
-    );
-    if (refusals.length === 0) setFailure(failureText(error));
+    const refusals = fieldsFor(form.getValues()).flatMap(({name}) => {
+      const wording = refusalOf(name, error, errorFields);
+      return wording ? [{name, wording}] : [];
+    });
+    refusals.forEach(({name, wording}, place) => {
+      wordings.set(name, wording);
+      form.setError(name, {type: 'refused'}, {shouldFocus: place === 0});
+    });
+    if (refusals.length === 0) setFailure({wording: () => failureText(error)});
   }
 
   async function send() {
     const values = await withUploads()
       // Again, to take in whatever was typed during the wait.
       .then(withUploads)
-      .catch(() => setFailure(i18n.t('common.photos.notUploaded')));
+      .catch(() => setFailure({wording: () => i18n.t('common.photos.notUploaded')}));
     if (!values || !mounted.current) return;
 
     const checked = read(values);
@@ -131,7 +137,8 @@ export function useFieldForm<Schema extends z.ZodObject>(
     control: form.control,
     entries: entriesFor(current),
     uploads,
-    failure,
+    failure: failure?.wording(),
+    errorText: (name: string) => wordings.get(name)?.(),
     /** From the press until the reply. `sending` starts once the uploads are in. */
     busy: isSubmitting,
     sending,
