@@ -34,6 +34,9 @@ interface SheetProps extends SheetHeading {
   fill?: boolean;
 }
 
+/** With less height than this, as above a small phone's keyboard, the heading scrolls away. */
+const ROOMY_HEIGHT = 420;
+
 function Heading({title, subtitle, icon, tone, onClose}: SheetHeading) {
   const {t} = useTranslation();
   return (
@@ -70,6 +73,8 @@ export function Sheet({children, footer, fill, ...heading}: SheetProps) {
   const wide = useWide();
   const insets = useSafeAreaInsets();
   const rise = useRise();
+  const [cramped, setCramped] = useState(false);
+  const headingScrolls = cramped && !fill;
   return (
     <Overlay label={heading.title} onClose={heading.onClose}>
       <View className="flex-1 bg-scrim" />
@@ -78,7 +83,11 @@ export function Sheet({children, footer, fill, ...heading}: SheetProps) {
         // The keyboard covers the home bar, so the padding kept for that goes under it too.
         keyboardVerticalOffset={-insets.bottom}
         style={StyleSheet.absoluteFill}>
-        <Animated.View style={rise}>
+        <Animated.View
+          style={rise}
+          onLayout={({nativeEvent: {layout}}) =>
+            setCramped(layout.height - insets.top - insets.bottom < ROOMY_HEIGHT)
+          }>
           <View
             className={`flex-1 items-center ${wide ? 'justify-center pb-6' : 'justify-end'}`}
             style={{
@@ -96,16 +105,16 @@ export function Sheet({children, footer, fill, ...heading}: SheetProps) {
               onAccessibilityEscape={heading.onClose}
               className={`w-full max-w-xl shrink bg-card ${wide ? 'rounded-2xl' : 'rounded-t-2xl'} ${fill ? 'max-h-[720px] flex-1' : ''}`}
               style={{paddingBottom: insets.bottom + 8}}>
-              <Heading {...heading} />
+              {!headingScrolls && <Heading {...heading} />}
               {fill ? (
                 <View className="flex-1">{children}</View>
               ) : (
                 <ScrollView
                   tabIndex={keyboardScrolling}
                   keyboardShouldPersistTaps="handled"
-                  className="grow-0"
-                  contentContainerClassName="gap-3 px-5 py-2">
-                  {children}
+                  className="grow-0">
+                  {headingScrolls && <Heading {...heading} />}
+                  <View className="gap-3 px-5 py-2">{children}</View>
                 </ScrollView>
               )}
               {!!footer && <View className="gap-3 px-5 py-2">{footer}</View>}
