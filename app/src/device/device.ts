@@ -65,7 +65,7 @@ export interface LocalFile {
   type: string;
 }
 
-export type PhotoSource = 'camera' | 'gallery';
+type PhotoSource = 'camera' | 'gallery';
 export type Picked<Value> = Value | 'cancelled' | 'denied';
 
 export interface Photos {

@@ -1,5 +1,6 @@
 import {formatPhone, type UserFilters} from '@brakeline/contract';
 import type {Option} from '../components';
+import {accountName} from '../components/accounts/standing';
 import {productsApi, regionsApi} from '../services/catalogue.api';
 import {usersApi} from '../services/users.api';
 import type {Paged} from '../utils/paged';
@@ -24,10 +25,10 @@ export const useProductOptions = (q?: string) =>
   }));
 
 export const useUserOptions = (filters: UserFilters) =>
-  asOptions(usePaged(usersApi.list, filters), ({id, name, shopName, phone, regionName}) => ({
-    value: id,
-    label: shopName ?? name,
-    detail: [phone && formatPhone(phone), regionName].filter(Boolean).join(' · '),
+  asOptions(usePaged(usersApi.list, filters), user => ({
+    value: user.id,
+    label: accountName(user),
+    detail: [user.phone && formatPhone(user.phone), user.regionName].filter(Boolean).join(' · '),
   }));
 
 export const useSalesmanOptions = (q?: string) =>

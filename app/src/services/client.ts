@@ -26,7 +26,7 @@ interface SignIn {
   renewal?: Promise<void>;
 }
 
-export interface ClientEvents {
+interface ClientEvents {
   onReach(replied: boolean): void;
   onAccessToken(token: string | null): void;
   onExpired(): void;

@@ -2,6 +2,7 @@ import type {Decision, User} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
 import {DecisionButtons} from '../decision';
 import {toast} from '../toast';
+import {accountName} from './standing';
 
 export function AccountDecision({
   id,
@@ -13,8 +14,8 @@ export function AccountDecision({
   const {t} = useTranslation();
 
   async function decide(made: Decision) {
-    const {name, shopName} = await onDecide(made);
-    toast.success(t(`users.approvals.decided.${made.decision}`, {name: shopName ?? name}));
+    const name = accountName(await onDecide(made));
+    toast.success(t(`users.approvals.decided.${made.decision}`, {name}));
   }
 
   return (

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Notice, PagedList, Row} from '../../../components';
 import {AccountDecision} from '../../../components/accounts/account-decision';
 import {AccountDetails} from '../../../components/accounts/account-details';
+import {accountName} from '../../../components/accounts/standing';
 import {usePaged} from '../../../hooks/use-paged';
 import {useWrite} from '../../../hooks/use-write';
 import {usersApi} from '../../../services/users.api';
@@ -13,11 +14,11 @@ function ApplicantRow({applicant}: {applicant: Applicant}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [decide] = useWrite(usersApi.decide);
-  const {id, name, shopName, assignedSalesmanName, sameTaxIdAs, createdAt} = applicant;
+  const {id, name, assignedSalesmanName, sameTaxIdAs, createdAt} = applicant;
   return (
     <Row
-      initials={shopName ?? name}
-      title={shopName ?? name}
+      initials={accountName(applicant)}
+      title={accountName(applicant)}
       subtitle={`${name} · ${formatDay(createdAt)}`}
       onPress={() => navigation.navigate('UserDetail', {id})}>
       <AccountDetails

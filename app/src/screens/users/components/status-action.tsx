@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button, toast, useConfirm} from '../../../components';
 import {AccountDecision} from '../../../components/accounts/account-decision';
+import {accountName} from '../../../components/accounts/standing';
 import {useData} from '../../../hooks/use-data';
 import {useWrite} from '../../../hooks/use-write';
 import {usersApi} from '../../../services/users.api';
@@ -16,7 +17,7 @@ export function StatusAction({user}: {user: User}) {
   const [update, {busy}] = useWrite(usersApi.update);
   const [decide] = useWrite(usersApi.decide);
   const {id, role, status, approvedAt} = user;
-  const name = user.shopName ?? user.name;
+  const name = accountName(user);
 
   async function offerMove() {
     const {items} = await client.call(userRoutes.list, {assignedSalesmanId: id, limit: 1});
