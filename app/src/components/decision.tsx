@@ -11,6 +11,7 @@ const withReason = z.object({reason});
 
 interface ReasonSheetProps extends SheetHeading {
   submitLabel: string;
+  cancelLabel?: string;
   successMessage?: string;
   onSubmit(reason: string): Promise<unknown>;
 }

@@ -74,7 +74,7 @@ export function ListBody<Item>({
     <View className="w-full max-w-5xl flex-1 self-center">
       {!!toolbar && <View className="gap-3 px-4 pb-1 pt-4">{toolbar}</View>}
       {list.items && list.error && (
-        <View className="px-4 pt-2">
+        <View className={`px-4 ${toolbar ? 'pt-2' : 'pt-4'}`}>
           <StaleNotice error={list.error} onRetry={list.refresh} />
         </View>
       )}

@@ -21,9 +21,10 @@ export function FormSheet<Schema extends z.ZodObject>({
   subtitle,
   icon,
   tone,
+  cancelLabel,
   onClose,
   ...config
-}: FormConfig<Schema> & SheetHeading) {
+}: FormConfig<Schema> & SheetHeading & {cancelLabel?: string}) {
   const {t} = useTranslation();
   const confirmDiscard = useConfirmDiscard();
   const form = useFieldForm(config, onClose);
@@ -43,7 +44,11 @@ export function FormSheet<Schema extends z.ZodObject>({
         </Text>
       )}
       <ButtonPair
-        secondary={{label: t('common.cancel'), disabled: form.sending, onPress: close}}
+        secondary={{
+          label: cancelLabel ?? t('common.cancel'),
+          disabled: form.sending,
+          onPress: close,
+        }}
         primary={{
           label: config.submitLabel ?? t('common.save'),
           variant: tone === 'danger' ? 'danger' : 'primary',

@@ -43,7 +43,7 @@ export function PaymentRow({payment, ...row}: {payment: Payment} & Partial<RowPr
       icon={modeIcons[payment.mode]}
       tone={status.tone}
       title={payment.shopName}
-      subtitle={`${paymentName(t, payment)} · ${formatDay(payment.paidOn)}`}
+      subtitle={`${formatDay(payment.paidOn)} · ${paymentName(t, payment)}`}
       value={formatRupees(payment.amount)}
       status={status}
       {...row}

@@ -38,6 +38,7 @@ export const orders = {
       delivered: ['Mark delivered', 'डिलीवरी दर्ज करें'],
       cancelled: ['Cancel order', 'ऑर्डर रद्द करें'],
     },
+    keep: ['Keep order', 'ऑर्डर रहने दें'],
     confirmHint: ['Lower a quantity if supply is short.', 'माल कम हो तो मात्रा घटाएँ।'],
     total: ['Total, before GST', 'कुल रकम, GST अलग'],
     carrier: ['Carrier', 'ट्रांसपोर्टर'],

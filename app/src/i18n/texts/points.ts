@@ -15,6 +15,10 @@ export const points = {
     ],
     history: ['Points history', 'पॉइंट हिस्ट्री'],
     none: ['No points yet', 'अभी कोई पॉइंट नहीं'],
+    noneHint: [
+      'Points that are earned, spent or adjusted will show here.',
+      'कमाए, खर्च किए या बदले गए पॉइंट यहाँ दिखेंगे।',
+    ],
     earnBy: {
       scanning: [
         'Scan the code on a pack to earn your first points.',

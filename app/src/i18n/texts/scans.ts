@@ -102,8 +102,11 @@ export const scans = {
       search: ['Whole code on a pack', 'पैक का पूरा कोड'],
       openMechanic: ['Open the mechanic’s account', 'मैकेनिक का अकाउंट खोलें'],
       reported: ['With a complaint', 'शिकायत वाले'],
-      empty: ['No such scans', 'ऐसा कोई स्कैन नहीं'],
-      emptyHint: ['Change the filters to see more.', 'और देखने के लिए फ़िल्टर बदलें।'],
+      empty: ['No scans here', 'यहाँ कोई स्कैन नहीं'],
+      emptyHint: [
+        'Every pack that a mechanic scans appears here, if it fits the filters.',
+        'मैकेनिक का स्कैन किया हर पैक फ़िल्टर के हिसाब से यहाँ दिखता है।',
+      ],
     },
     fields: {
       result: ['Result', 'नतीजा'],

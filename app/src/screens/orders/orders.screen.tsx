@@ -65,6 +65,7 @@ function ReportFilters({
 
 export function OrdersScreen({route}: ScreenProps<'OrderList'>) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {role} = useUser();
   const [q, search] = useSearch();
   const [chosen, setChosen] = useState(route.params ?? {});
@@ -76,6 +77,10 @@ export function OrdersScreen({route}: ScreenProps<'OrderList'>) {
   const unsent = useUnsent('order', orders.items).filter(
     ({input}) => !filters.retailerId || input.retailerId === filters.retailerId,
   );
+  const browse = {
+    label: t('catalogue.cart.browse'),
+    onPress: () => navigation.navigate('Catalogue'),
+  };
 
   return (
     <PagedList
@@ -103,7 +108,12 @@ export function OrdersScreen({route}: ScreenProps<'OrderList'>) {
       header={!q && !filters.status && unsent.length > 0 && <UnsentOrders items={unsent} />}
       searching={!!q}
       filterKey={JSON.stringify(filters)}
-      empty={{icon: 'truck-outline', title: t('orders.empty'), message: t('orders.emptyHint')}}
+      empty={{
+        icon: 'truck-outline',
+        title: t('orders.empty'),
+        message: t('orders.emptyHint'),
+        action: role === 'retailer' ? browse : undefined,
+      }}
     />
   );
 }

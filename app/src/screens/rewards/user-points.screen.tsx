@@ -30,7 +30,12 @@ export function UserPointsScreen({route}: ScreenProps<'UserPoints'>) {
   );
   return (
     <>
-      <PointsHistory userId={userId} header={header} account={account} />
+      <PointsHistory
+        userId={userId}
+        header={header}
+        account={account}
+        emptyHint={t('points.noneHint')}
+      />
       {adjusting && (
         <AdjustSheet
           userId={userId}

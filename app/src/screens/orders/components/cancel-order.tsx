@@ -18,6 +18,7 @@ export function CancelOrder({order: {id, billed}}: {order: OrderDetail}) {
           title={label}
           subtitle={t(billed ? 'orders.cancelBilledWarning' : 'orders.cancelWarning')}
           submitLabel={label}
+          cancelLabel={t('orders.keep')}
           onSubmit={reason => changeStatus({id, status: 'cancelled', reason})}
           onClose={() => setAsking(false)}
         />

@@ -8,7 +8,7 @@ import type {UnderBalance} from './under-balance';
 
 interface PointsHistoryProps extends UnderBalance {
   userId?: string;
-  emptyHint?: string;
+  emptyHint: string;
 }
 
 export function PointsHistory({header, account, userId, emptyHint}: PointsHistoryProps) {
