@@ -21,7 +21,7 @@ export type SignedInWork<Result> = (
 
 export interface WorkTraits {
   readOnly?: boolean;
-  /** It changes nothing outside its transaction. */
+  /** It changes nothing outside the transaction until one of its statements has succeeded. */
   mayRunTwice?: boolean;
 }
 

@@ -85,6 +85,9 @@ export const payments = pgTable(
       index('payments_by_status').on(table.status, ...inOrder),
       index('payments_by_day').on(...inOrder),
       index('payments_by_amount').on(table.retailerId, table.amount),
+      index('payment_reasons_by_user')
+        .on(table.decidedBy)
+        .where(sql`${table.decisionReason} is not null`),
       uploadIndex('payments_by_receipt', table.receiptUrl),
       check('payment_is_positive', sql`${table.amount} > 0`),
       check('bounced_is_rejected', sql`not ${table.bounced} or ${table.status} = 'rejected'`),

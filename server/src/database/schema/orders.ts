@@ -47,6 +47,7 @@ export const orders = pgTable(
     return [
       uniqueIndex('orders_by_number').on(table.number),
       index('orders_by_retailer').on(table.retailerId, table.placedOn, table.number),
+      index('orders_by_salesman').on(table.salesmanId),
       index('orders_by_status').on(table.status, table.placedOn, table.number),
       index('orders_by_day').on(table.placedOn, table.number),
       ...allow({
@@ -97,6 +98,9 @@ export const orderHistory = pgTable(
   },
   table => [
     primaryKey({name: 'order_history_pkey', columns: [table.orderId, table.status]}),
+    index('order_reasons_by_user')
+      .on(table.byUser)
+      .where(sql`${table.reason} is not null`),
     ...allow({
       select: {...withOrder(table.orderId), system: anyRow},
       insert: buyers(sql`${canRead('orders', table.orderId)} and ${isMe(table.byUser)}`),
