@@ -80,7 +80,9 @@ export function check<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): Checked<z.output<Schema>> {
-  const result = schema.safeParse(input, {reportInput: true});
+  // Being ready to explain a problem makes a check several times slower, and most inputs have none.
+  const quick = schema.safeParse(input);
+  const result = quick.success ? quick : schema.safeParse(input, {reportInput: true});
   if (result.success) return {value: result.data};
   return {
     problems: result.error.issues.map(issue => ({

@@ -14,10 +14,8 @@ export interface CellType<Value> {
 }
 
 function checked<Value>(rule: z.ZodType<Value>, text: string): Reading<Value> {
-  // Being ready to explain a fault makes a check several times slower, and few cells have one.
-  const result = rule.safeParse(text);
-  if (result.success) return {value: result.data};
-  return {code: 'invalid', ...check(rule, text).problems?.[0]};
+  const result = check(rule, text);
+  return result.problems ? {code: 'invalid', ...result.problems[0]} : result;
 }
 
 const DEVANAGARI_ZERO = 0x966;
