@@ -26,6 +26,8 @@ async function connected<Result>(
   work: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
   const client = new pg.Client({connectionString, connectionTimeoutMillis: 10_000});
+  // A lost connection fails its query. Unheard, the event would end the process first.
+  client.on('error', () => {});
   await client.connect().catch(({message, code}: NodeJS.ErrnoException) => {
     // A host with several addresses fails without a message.
     throw new SetupError(`The database at DATABASE_URL cannot be reached: ${message || code}.`);

@@ -27,6 +27,9 @@ export const writeCursor = (values: unknown[]) =>
   Buffer.from(values.join('\0')).toString('base64url');
 const readCursor = (cursor: string) => Buffer.from(cursor, 'base64url').toString().split('\0');
 
+// Drizzle takes SQL for a limit, though its types do not say so, and makes a number a parameter.
+const writtenIn = (rows: number) => sql`${rows}`.inlineParams() as unknown as Placeholder;
+
 const typeOf = (column: Column) => sql.raw(column.getSQLType());
 
 /** A planner that sees where a page starts makes a new plan for every call. */
@@ -71,7 +74,7 @@ export function paged<Filters extends object, Query extends PgSelect>(list: List
           ),
         )
         .orderBy(...[...leading, ...columns].map(list.descending ? desc : asc))
-        .limit(rows);
+        .limit(writtenIn(rows));
     });
   const readers = new Map<number, ReturnType<typeof readUpTo>>();
 
@@ -86,11 +89,9 @@ export function paged<Filters extends object, Query extends PgSelect>(list: List
     const size = PLANNED_SIZES.find(planned => planned >= limit) ?? limit;
     const read = readers.get(size) ?? readUpTo(size + 1);
     readers.set(size, read);
-    const rows = await read(tx, {
-      ...request,
-      ...Object.fromEntries(last.map((value, index) => [`last${index}`, value])),
-      q: likePatterns(request.q),
-    }).catch((error: unknown) => {
+    const after = Object.fromEntries(last.map((value, index) => [`last${index}`, value]));
+    const values = Object.assign(after, request, {q: likePatterns(request.q)});
+    const rows = await read(tx, values).catch((error: unknown) => {
       const unreadable = cursor && postgresError(error)?.code?.startsWith(DATA_EXCEPTION);
       throw unreadable ? new Refusal('bad_cursor') : error;
     });

@@ -27,10 +27,11 @@ export interface WorkTraits {
 
 const REMEMBERED_SIGN_INS = 20_000;
 
-const BECOME_USER = `
-  select id, role, status, region_id as "regionId" from signed_in_user($1, $2),
-    set_config('${USER_SETTING}', id::text, true) as identity,
-    set_config('role', '${ROLE_PREFIX}' || role, true) as database_role`;
+const AS_USER = `from signed_in_user($1, $2),
+  set_config('${USER_SETTING}', id::text, true) as identity,
+  set_config('role', '${ROLE_PREFIX}' || role, true) as database_role`;
+const LOOK_UP = `select id, role, status, region_id as "regionId" ${AS_USER}`;
+const CONFIRM = `select ${AS_USER}`;
 
 /**
  * Begins transactions as the user of a sign-in. The database looks that user up every time, so a
@@ -45,18 +46,8 @@ export class SignIns {
     work: SignedInWork<Result>,
     {readOnly, mayRunTwice}: WorkTraits,
   ): Promise<Result> {
-    const begin = readOnly ? 'begin read only' : 'begin';
-    const becomeUser = async (expected?: SignedInUser) => {
-      const [, {rows}] = await together([
-        connection.query({name: begin, text: begin}),
-        connection.query<SignedInUser>({
-          name: 'become_user',
-          text: BECOME_USER,
-          values: [sessionId, expected && [expected.role, expected.status, expected.regionId]],
-        }),
-      ]);
-      return rows[0];
-    };
+    const text = readOnly ? 'begin read only' : 'begin';
+    const begin = () => connection.query({name: text, text});
     const workAs = async (user?: SignedInUser) =>
       work(new Transaction(connection, user?.role ?? 'nobody'), user);
 
@@ -65,7 +56,12 @@ export class SignIns {
     const known = mayRunTwice && this.lastSeen.get(sessionId);
     if (known) {
       try {
-        const [, result] = await together([becomeUser(known), workAs(known)]);
+        const expected = [known.role, known.status, known.regionId];
+        const [, , result] = await together([
+          begin(),
+          connection.query({name: 'confirm_user', text: CONFIRM, values: [sessionId, expected]}),
+          workAs(known),
+        ]);
         return result;
       } catch (error) {
         if (postgresError(error)?.code !== USER_HAS_CHANGED) throw error;
@@ -73,7 +69,15 @@ export class SignIns {
         await connection.query('rollback');
       }
     }
-    const user = await becomeUser();
+    const [, {rows}] = await together([
+      begin(),
+      connection.query<SignedInUser>({
+        name: 'look_up_user',
+        text: LOOK_UP,
+        values: [sessionId, null],
+      }),
+    ]);
+    const [user] = rows;
     if (user) this.lastSeen.set(sessionId, user);
     return workAs(user);
   }

@@ -10,7 +10,7 @@ import {findRegion} from './regions.queries.ts';
 export class CatalogueService {
   async list(actor: Actor, {retailerId, category, ...search}: CatalogueFilters) {
     const regionId = await this.regionOf(actor, retailerId);
-    return listCatalogue(actor.tx, {...search, regionId, category: category || undefined});
+    return listCatalogue(actor.tx, {regionId, category: category || undefined, ...search});
   }
 
   async version(actor: Actor, {retailerId}: Buyer) {

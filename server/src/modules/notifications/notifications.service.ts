@@ -29,7 +29,7 @@ export class NotificationsService {
   async notify({id: except, tx}: Actor, notice: Notice): Promise<void> {
     const {kind, recordId, subjectId, label = null, amount = null, to, toAdmins} = notice;
     const about = {kind, recordId, subjectId, label, amount};
-    const telling = {...about, id: newId(), createdAt: this.clock.now(), to, toAdmins, except};
+    const telling = {id: newId(), createdAt: this.clock.now(), to, toAdmins, except, ...about};
     await tx.asSystem(async () => {
       const signIns = await insertNotifications(tx, telling);
       await this.push.queue(tx, about, signIns);

@@ -1,5 +1,5 @@
-import type {PushTopic} from '@brakeline/contract';
-import {and, eq, sql} from 'drizzle-orm';
+import {ERASED_NAME, type PushTopic} from '@brakeline/contract';
+import {and, eq, ne, sql} from 'drizzle-orm';
 import {isAnyOf} from '../../database/filters.ts';
 import {announcements, pushRegistrations, users} from '../../database/schema/index.ts';
 import type {Transaction} from '../../database/transaction.ts';
@@ -41,8 +41,9 @@ export type PushDevice = Awaited<ReturnType<typeof findDevices>>[number];
 export const findAnnouncement = ({db}: Transaction, id: string) =>
   db.select().from(announcements).where(eq(announcements.id, id));
 
+/** One that is known only by the English for an erased person goes unnamed. */
 export const findShop = ({db}: Transaction, id: string) =>
   db
     .select({id: users.id, name: users.displayName})
     .from(users)
-    .where(and(eq(users.id, id), eq(users.role, 'retailer')));
+    .where(and(eq(users.id, id), eq(users.role, 'retailer'), ne(users.displayName, ERASED_NAME)));

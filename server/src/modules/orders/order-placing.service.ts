@@ -8,8 +8,14 @@ import {found, Refusal} from '../../platform/refusal.ts';
 import {AuditService} from '../audit/audit.service.ts';
 import {findOffers, type Offer} from '../catalogue/catalogue.queries.ts';
 import {NotificationsService} from '../notifications/notifications.service.ts';
-import {activeSalesmanOf, retailerFor, retailerIdFor} from '../trade/retailer.ts';
+import {retailerFor, retailerIdFor} from '../trade/retailer.ts';
 import {findOrder, insertHistory, insertLines, insertOrder} from './orders.queries.ts';
+
+function readTerms(actor: Actor, order: NewOrder) {
+  const retailerId = retailerIdFor(actor, order.retailerId);
+  const productIds = order.lines.map(line => line.productId);
+  return together([retailerFor(actor, retailerId), findOffers(actor.tx, {retailerId, productIds})]);
+}
 
 /** The buyer agrees to every price, so one that differs from what they saw refuses the order. */
 function checkPrices(lines: NewOrder['lines'], offers: Offer[]): void {
@@ -31,26 +37,29 @@ export class OrderPlacingService {
     private readonly notifications: NotificationsService,
   ) {}
 
-  place(actor: Actor, order: NewOrder): Promise<Order> {
-    return createOnce(actor, 'order', order, {
-      create: id => this.create(actor, id, order),
-      find: async id => found(await findOrder(actor.tx, {id})),
-    });
+  async place(actor: Actor, order: NewOrder): Promise<Order> {
+    // Not awaited yet, so that these reads travel with the claim on the `clientId`.
+    const terms = readTerms(actor, order);
+    const [placed] = await together([
+      createOnce(actor, 'order', order, {
+        create: async id => this.create(actor, id, order, await terms),
+        find: async id => found(await findOrder(actor.tx, {id})),
+      }),
+      terms,
+    ]);
+    return placed;
   }
 
-  private async create(actor: Actor, id: string, asked: NewOrder): Promise<Order> {
+  private async create(
+    actor: Actor,
+    id: string,
+    {clientId, lines}: NewOrder,
+    [retailer, offers]: Awaited<ReturnType<typeof readTerms>>,
+  ): Promise<Order> {
     const {tx} = actor;
-    const {clientId, lines} = asked;
-    const retailerId = retailerIdFor(actor, asked.retailerId);
-    const productIds = lines.map(line => line.productId);
-    const [retailer, offers, salesman] = await together([
-      retailerFor(actor, retailerId),
-      findOffers(tx, {retailerId, productIds}),
-      // Last, since it changes the transaction's role.
-      activeSalesmanOf(tx, retailerId),
-    ]);
+    const salesmanId = retailer.activeSalesmanId;
     if (retailer.status !== 'active') throw new Refusal('retailer_inactive');
-    if (!salesman) throw new Refusal('no_salesman');
+    if (!salesmanId) throw new Refusal('no_salesman');
     checkPrices(lines, offers);
 
     const total = orderTotal(lines);
@@ -58,8 +67,8 @@ export class OrderPlacingService {
     const placed = {
       id,
       clientId,
-      retailerId,
-      salesmanId: salesman.id,
+      retailerId: retailer.id,
+      salesmanId,
       bookedBy: actor.id,
       regionId: retailer.regionId,
       status: 'placed',
@@ -71,7 +80,7 @@ export class OrderPlacingService {
       insertOrder(tx, placed),
       insertLines(tx, {
         orderId: id,
-        productIds,
+        productIds: lines.map(line => line.productId),
         quantities: lines.map(line => line.qty),
         unitPrices: lines.map(line => line.unitPrice),
       }),
@@ -84,7 +93,7 @@ export class OrderPlacingService {
         at: createdAt,
       }),
     ]);
-    const order = {...placed, ...found(numbered), shopName: retailer.shopName};
+    const order = {number: found(numbered).number, shopName: retailer.shopName, ...placed};
 
     await this.audit.record(actor, 'create', 'order', id, {total});
     await this.notifications.notify(actor, {
@@ -93,7 +102,7 @@ export class OrderPlacingService {
       subjectId: retailer.id,
       label: String(order.number),
       amount: total,
-      to: [salesman.id, retailer.id],
+      to: [salesmanId, retailer.id],
       toAdmins: true,
     });
     return order;

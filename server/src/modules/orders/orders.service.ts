@@ -15,9 +15,11 @@ export class OrdersService {
   list({tx}: Actor, {q, status, ...filters}: OrderFilters) {
     const number = ORDER_NUMBER.exec(q ?? '')?.[1];
     return listOrders(tx, {
+      number,
+      q: number ? undefined : q,
+      status: status === 'not_cancelled' ? undefined : status,
+      otherThan: status === 'not_cancelled' ? 'cancelled' : undefined,
       ...filters,
-      ...(number ? {number} : {q}),
-      ...(status === 'not_cancelled' ? {otherThan: 'cancelled'} : {status}),
     });
   }
 

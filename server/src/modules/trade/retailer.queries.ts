@@ -3,6 +3,9 @@ import {alias} from 'drizzle-orm/pg-core';
 import {prepared, type Slots} from '../../database/prepared.ts';
 import {users} from '../../database/schema/index.ts';
 
+/** A suspended salesman counts as none. The function can tell, though a retailer may not read him. */
+const activeSalesmanId = sql<string | null>`if_active(${users.assignedSalesmanId})`;
+
 export const findRetailer = prepared((db, {id}: Slots<{id: string}>) =>
   db
     .select({
@@ -12,6 +15,7 @@ export const findRetailer = prepared((db, {id}: Slots<{id: string}>) =>
       // Only an admin can be without a region.
       regionId: sql<string>`${users.regionId}`,
       assignedSalesmanId: users.assignedSalesmanId,
+      activeSalesmanId,
     })
     .from(users)
     .where(and(eq(users.id, id), eq(users.role, 'retailer'))),
@@ -27,6 +31,6 @@ export const findActiveSalesman = prepared((db, {retailerId}: Slots<{retailerId:
   db
     .select({id: salesmen.id, name: salesmen.name, phone: salesmen.phone})
     .from(users)
-    .innerJoin(salesmen, eq(salesmen.id, users.assignedSalesmanId))
-    .where(and(eq(users.id, retailerId), eq(salesmen.status, sql`'active'`))),
+    .innerJoin(salesmen, eq(salesmen.id, activeSalesmanId))
+    .where(eq(users.id, retailerId)),
 );

@@ -19,7 +19,6 @@ export async function salesmanNameOf(tx: Transaction, id: string): Promise<strin
   return found(await tx.asSystem(() => findName(tx, {id}))).name;
 }
 
-/** A suspended salesman counts as none. */
 export async function activeSalesmanOf(tx: Transaction, retailerId: string) {
   const [salesman = null] = await tx.asSystem(() => findActiveSalesman(tx, {retailerId}));
   return salesman;

@@ -25,6 +25,7 @@ export const searchedByShop =
   ) =>
   async (tx: Transaction, request: Request): Promise<Result> => {
     const q = likePatterns(request.q);
-    const shops = q && (await findShops(tx, {q}));
-    return list(tx, {...request, shopIds: shops?.map(({id}) => id)});
+    if (!q) return list(tx, request);
+    const shops = await findShops(tx, {q});
+    return list(tx, {...request, shopIds: shops.map(({id}) => id)});
   };

@@ -37,7 +37,7 @@ export class Guard {
       if (!user) throw new Refusal('signed_out');
       if (user.status !== 'active' && !access.anyStatus) throw new Refusal('account_inactive');
       if (!access.roles.includes(user.role)) throw new Refusal('forbidden');
-      return work({...user, sessionId, tx});
+      return work({sessionId, tx, ...user});
     };
     return this.database.asSignedIn(sessionId, ifAllowed, traits);
   }

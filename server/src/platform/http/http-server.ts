@@ -4,19 +4,20 @@ import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import {FastifyAdapter} from '@nestjs/platform-fastify';
 import type {FastifyInstance, FastifyReply} from 'fastify';
-import helmet from 'helmet';
 import type {Settings} from '../settings.ts';
 import {drain} from './drain.ts';
 import {sendError} from './error.filter.ts';
 import {logOptions} from './log.ts';
 
-// Fastify's plugin for Helmet would build this anew for each request.
-const addSecurityHeaders = helmet({
-  contentSecurityPolicy: {
-    useDefaults: false,
-    directives: {defaultSrc: ["'none'"], frameAncestors: ["'none'"]},
-  },
-});
+const STANDING_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+  'cross-origin-opener-policy': 'same-origin',
+  'cross-origin-resource-policy': 'same-origin',
+  'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
 
 /** Fastify with its limits, security headers, compression and request log. */
 export async function createHttpServer(settings: Settings): Promise<FastifyAdapter> {
@@ -34,8 +35,8 @@ export async function createHttpServer(settings: Settings): Promise<FastifyAdapt
   await fastify.register(multipart);
 
   fastify.addHook('onRequest', (request, reply, done) => {
-    reply.headers({'x-request-id': request.id, 'cache-control': 'no-store'});
-    addSecurityHeaders(request.raw, reply.raw, () => done());
+    reply.headers(STANDING_HEADERS).header('x-request-id', request.id);
+    done();
   });
   fastify.addHook('onResponse', ({log, method, routeOptions}, {statusCode, elapsedTime}, done) => {
     log.info({method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime)});

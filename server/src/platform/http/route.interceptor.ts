@@ -34,7 +34,7 @@ export class RouteInterceptor implements NestInterceptor {
     const handle = async (who?: {actor: Actor} | {caller: Caller}) => {
       const input = readInput(request, route);
       const upload = route.upload && (await readUpload(request, route.upload.maxBytes));
-      request.handlerArguments = {...who, input, upload};
+      request.handlerArguments = {input, upload, ...who};
       return route.answer.encode(await lastValueFrom(next.handle()));
     };
     if (access === 'public') return handle();
