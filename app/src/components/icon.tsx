@@ -2,6 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
+import {memo} from 'react';
 import {useTheme, type ColorName} from '../theme';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -13,7 +14,7 @@ interface IconProps {
 }
 
 /** Decoration only: the control or text beside it carries the name. */
-export function Icon({name, size = 22, tone = 'ink'}: IconProps) {
+export const Icon = memo(({name, size = 22, tone = 'ink'}: IconProps) => {
   const {colors} = useTheme();
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[tone]} />;
-}
+});

@@ -1,5 +1,10 @@
-import {Children} from 'react';
-import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
+import {Children, memo} from 'react';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import {fonts, useTheme, type ColorName} from '../theme';
 
 interface Variant {
@@ -29,26 +34,38 @@ interface TextProps extends NativeTextProps {
   weight?: keyof typeof fonts;
 }
 
-export function Text({variant = 'body', tone, weight, style, ...props}: TextProps) {
+const styles = new Map<string, TextStyle>();
+
+/** One object for each look. A style that has been seen before costs far less to draw. */
+function styleOf(variant: keyof typeof variants, color: string, font: string, devanagari: boolean) {
+  const key = `${variant} ${color} ${font} ${devanagari}`;
+  const known = styles.get(key);
+  if (known) return known;
+  const {size, capitals}: Variant = variants[variant];
+  const {text} = StyleSheet.create({
+    text: {
+      color,
+      fontFamily: font,
+      fontSize: size,
+      // Devanagari needs room for its vowel signs, and tracking would break its head line.
+      lineHeight: Math.round(size * (devanagari ? 1.55 : 1.35)),
+      ...(capitals && !devanagari && {textTransform: 'uppercase', letterSpacing: size * 0.07}),
+    },
+  });
+  styles.set(key, text);
+  return text;
+}
+
+export const Text = memo(({variant = 'body', tone, weight, style, ...props}: TextProps) => {
   const {colors} = useTheme();
   const look: Variant = variants[variant];
-  // Devanagari needs room for its vowel signs, and tracking would break its head line.
+  const color = colors[tone ?? look.tone ?? 'ink'];
   const devanagari = DEVANAGARI.test(Children.toArray(props.children).join(''));
-  const capitals = {textTransform: 'uppercase', letterSpacing: look.size * 0.07} as const;
   return (
     <NativeText
       maxFontSizeMultiplier={look.size >= 20 ? 1.4 : 2}
-      style={[
-        {
-          color: colors[tone ?? look.tone ?? 'ink'],
-          fontFamily: fonts[weight ?? look.weight],
-          fontSize: look.size,
-          lineHeight: Math.round(look.size * (devanagari ? 1.55 : 1.35)),
-        },
-        look.capitals && !devanagari && capitals,
-        style,
-      ]}
+      style={[styleOf(variant, color, fonts[weight ?? look.weight], devanagari), style]}
       {...props}
     />
   );
-}
+});
