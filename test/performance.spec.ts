@@ -48,6 +48,9 @@ test("a salesman's Performance follows the admin's target, rate and payout", asy
   });
   await hisRow.click();
   await checkScreen(desk, 'rate-sheet');
+  await desk.route('**/commission-rates?*', route => route.abort(), {times: 1});
+  await press(sheet, 'Use the company rate');
+  await expect(sheet).toContainText('No connection');
   await press(sheet, 'Use the company rate');
   await expect(hisRow).toContainText('2%');
   await deliver(company, retailer, '7500');

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ButtonPair, Notice, Row, Text} from '../../components';
 import {DeletionOffer} from '../../components/accounts/deletion-offer';
+import {accountName} from '../../components/accounts/standing';
 import {useConfirmedSignOut} from '../../hooks/use-confirmed-sign-out';
 import {useDeletionOffer} from '../../hooks/use-deletion-offer';
 import {useSession, useUser} from '../../hooks/use-session';
@@ -16,7 +17,8 @@ const looks = {
 
 export function InactiveScreen({status}: {status: keyof typeof looks}) {
   const {t} = useTranslation();
-  const {name, shopName, phone, statusReason} = useUser();
+  const user = useUser();
+  const {name, phone, statusReason} = user;
   const {refreshProfile} = useSession();
   const signOut = useConfirmedSignOut();
   const deletion = useDeletionOffer();
@@ -36,7 +38,7 @@ export function InactiveScreen({status}: {status: keyof typeof looks}) {
         title={t(`auth.${status}.title`)}
         message={t(`auth.${status}.message`)}
       />
-      <Row initials={name} title={shopName ?? name} subtitle={phone && formatPhone(phone)} />
+      <Row initials={name} title={accountName(user)} subtitle={phone && formatPhone(phone)} />
       {!!statusReason && (
         <Notice tone="warning" title={t('common.reason')} message={statusReason} />
       )}

@@ -3,17 +3,19 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PagedList, Row, SearchBar, SectionTitle} from '../../components';
+import {accountName} from '../../components/accounts/standing';
 import {useCart} from '../../hooks/use-cart';
 import {useShopList, type Shop} from '../../hooks/use-shops';
 
-function ShopRow({shop: {id, name, shopName, address}}: {shop: Shop}) {
+function ShopRow({shop}: {shop: Shop}) {
+  const {id, address} = shop;
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {total} = useCart(id);
   return (
     <Row
-      initials={shopName ?? name}
-      title={shopName ?? name}
+      initials={accountName(shop)}
+      title={accountName(shop)}
       subtitle={address}
       onPress={() => navigation.navigate('RetailerCatalogue', {retailerId: id})}
       {...(total > 0 && {

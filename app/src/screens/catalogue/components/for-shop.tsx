@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, QueryView, Screen} from '../../../components';
+import {accountName} from '../../../components/accounts/standing';
 import {useShops} from '../../../hooks/use-shops';
 import type {Buyer} from '../buyer';
 
@@ -15,7 +16,7 @@ export function ForShop({retailerId, children}: ForShopProps) {
   const shops = useShops();
   const shop = shops.data?.find(({id}) => id === retailerId);
   if (shop?.regionId)
-    return children({retailerId, regionId: shop.regionId, shopName: shop.shopName ?? shop.name});
+    return children({retailerId, regionId: shop.regionId, shopName: accountName(shop)});
   return (
     <Screen>
       <QueryView query={shops}>

@@ -1,9 +1,10 @@
 import {commissionRateRoutes} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
-import {Button, FormSheet, toast} from '../../../components';
+import {FormSheet} from '../../../components';
 import {useWrite} from '../../../hooks/use-write';
 import {commissionRatesApi} from '../../../services/commission.api';
 import {formatRate} from '../../../utils/numbers';
+import {WithdrawButton} from './withdraw-button';
 
 export interface RateHolder {
   /** Left out for the company. */
@@ -33,11 +34,12 @@ export function RateSheet({holder, onClose}: {holder: RateHolder; onClose(): voi
           hint: t('commission.rates.hint'),
         },
         !!salesmanId && rate !== null && (
-          <Button
+          <WithdrawButton
             variant="tint"
             label={t('commission.rates.withdraw')}
             busy={busy}
-            onPress={() => withdraw({salesmanId}).then(onClose, toast.failure)}
+            withdraw={() => withdraw({salesmanId})}
+            onDone={onClose}
           />
         ),
       ]}

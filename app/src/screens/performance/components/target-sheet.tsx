@@ -1,10 +1,11 @@
 import {type SalesmanTarget, targetRoutes} from '@brakeline/contract';
 import {useTranslation} from 'react-i18next';
-import {Button, FormSheet, toast} from '../../../components';
+import {FormSheet} from '../../../components';
 import {useWrite} from '../../../hooks/use-write';
 import {targetsApi} from '../../../services/commission.api';
 import {formatMonth} from '../../../utils/dates';
 import {formatCount} from '../../../utils/numbers';
+import {WithdrawButton} from './withdraw-button';
 
 export function TargetSheet({row, onClose}: {row: SalesmanTarget; onClose(): void}) {
   const {t} = useTranslation();
@@ -27,11 +28,12 @@ export function TargetSheet({row, onClose}: {row: SalesmanTarget; onClose(): voi
           hint: t('commission.targets.hint'),
         },
         target !== null && (
-          <Button
+          <WithdrawButton
             variant="danger-outline"
             label={t('commission.targets.remove')}
             busy={busy}
-            onPress={() => withdraw({salesmanId, month}).then(onClose, toast.failure)}
+            withdraw={() => withdraw({salesmanId, month})}
+            onDone={onClose}
           />
         ),
       ]}
