@@ -31,7 +31,7 @@ const vite = await createViteServer({
   configFile: beside('../app/vite.config.mts'),
   server: {middlewareMode: true, hmr: {server: fastify.server}},
 });
-fastify.get('/app/*', {helmet: false}, (request, reply) => {
+fastify.get('/app/*', (request, reply) => {
   reply.hijack();
   vite.middlewares(request.raw, reply.raw);
 });

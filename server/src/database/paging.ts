@@ -18,7 +18,7 @@ import {prepared, type Slots} from './prepared.ts';
 import type {Db, Transaction} from './transaction.ts';
 
 const DEFAULT_PAGE_SIZE = 50;
-/** PostgreSQL plans afresh on every call when the limit is a parameter, so these are written in. */
+/** Each has a statement of its own, and a page is cut from the next largest. */
 const PLANNED_SIZES = [20, DEFAULT_PAGE_SIZE, limits.pageSize];
 const DATA_EXCEPTION = '22';
 
@@ -44,6 +44,11 @@ interface List<Filters, Query extends PgSelect> {
   /** Selected fields, never null, that together tell any two rows apart. */
   orderBy: Record<string, SQLWrapper>;
   descending?: boolean;
+  /**
+   * Writes the limit into the statement, which lets PostgreSQL keep one plan. That saves a busy
+   * list a third of its cost, but suits only one whose best plan is the same for any filter value.
+   */
+  samePlanForAll?: true;
   /**
    * A filter on a column that leads an index of its own, such as a status. Most rows share one
    * value, so the planner would walk the whole list for a rare one unless held to that index.
@@ -74,7 +79,7 @@ export function paged<Filters extends object, Query extends PgSelect>(list: List
           ),
         )
         .orderBy(...[...leading, ...columns].map(list.descending ? desc : asc))
-        .limit(writtenIn(rows));
+        .limit(list.samePlanForAll ? writtenIn(rows) : rows);
     });
   const readers = new Map<number, ReturnType<typeof readUpTo>>();
 

@@ -27,6 +27,7 @@ export const listCatalogue = paged({
     category && sql`lower(${products.category}) = lower(${category})`,
   ],
   orderBy: {partNumber: products.partNumber},
+  samePlanForAll: true,
 });
 
 /** The named parts with their prices in a retailer's region. One that is not on sale there has no price. */

@@ -5,7 +5,7 @@ import {
   type Paise,
   type PaymentMode,
 } from '@brakeline/contract';
-import {DateTime} from 'luxon';
+import {Info} from 'luxon';
 
 export interface Statement {
   shopName: string;
@@ -43,8 +43,12 @@ const modeNames: Record<PaymentMode, string> = {
   upi: 'UPI',
 };
 
-export const dayText = (day: string) =>
-  DateTime.fromISO(day, {locale: 'en-US'}).toFormat('d MMM yyyy');
+const MONTHS = Info.months('short', {locale: 'en-US'});
+
+export function dayText(day: string): string {
+  const [year, month = 1, date] = day.split('-').map(Number);
+  return `${date} ${MONTHS[month - 1]} ${year}`;
+}
 
 /** Always with paise, so that a column's points line up. */
 const amountText = (paise: Paise) => formatRupees(paise) + (paise % 100 === 0 ? '.00' : '');
