@@ -8,10 +8,14 @@ const TRANSACTION_ALREADY_FAILED = '25P02';
  * throws the cause, and not the failures that follow from it.
  */
 export async function together<Steps extends readonly unknown[] | []>(steps: Steps) {
+  // A Drizzle query runs again each time that it is awaited.
+  const started = steps.map(step => Promise.resolve(step));
   try {
-    return await Promise.all(steps);
+    return (await Promise.all(started)) as {
+      -readonly [Place in keyof Steps]: Awaited<Steps[Place]>;
+    };
   } catch (first) {
-    const causes = (await Promise.allSettled(steps)).flatMap(step =>
+    const causes = (await Promise.allSettled(started)).flatMap(step =>
       step.status === 'rejected' && postgresError(step.reason)?.code !== TRANSACTION_ALREADY_FAILED
         ? [step.reason as unknown]
         : [],
