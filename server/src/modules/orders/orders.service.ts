@@ -4,7 +4,7 @@ import {together} from '../../database/together.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {found} from '../../platform/refusal.ts';
 import {anyStands, findBillsOfOrder} from '../ledger/bills.queries.ts';
-import {salesmanNameOf} from '../trade/retailer.ts';
+import {salesmanContact} from '../trade/retailer.ts';
 import {findDispatch, findHistory, findLines, findOrder, listOrders} from './orders.queries.ts';
 
 /** Nine digits at most, so that a phone number is searched for as one. */
@@ -31,7 +31,7 @@ export class OrdersService {
       findBillsOfOrder(tx, {id}),
       findDispatch(tx, {id}),
     ]);
-    const salesmanName = await salesmanNameOf(tx, order.salesmanId);
+    const {name: salesmanName} = await salesmanContact(tx, order.salesmanId);
     return {...order, salesmanName, billed: anyStands(bills), lines, history, bills, dispatch};
   }
 }

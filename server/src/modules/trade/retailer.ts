@@ -1,7 +1,7 @@
 import type {Transaction} from '../../database/transaction.ts';
 import type {Actor} from '../../platform/actor.ts';
 import {found, Refusal} from '../../platform/refusal.ts';
-import {findActiveSalesman, findName, findRetailer} from './retailer.queries.ts';
+import {findRetailer, findSalesman} from './retailer.queries.ts';
 
 /** The retailer that a request is about: the one it names, else the caller. */
 export function retailerIdFor(actor: Actor, named: string | undefined): string {
@@ -13,13 +13,7 @@ export async function retailerFor(actor: Actor, named: string | undefined) {
   return found(await findRetailer(actor.tx, {id: retailerIdFor(actor, named)}));
 }
 
-// A retailer may not read a salesman's row, but is told his name and phone.
-
-export async function salesmanNameOf(tx: Transaction, id: string): Promise<string> {
-  return found(await tx.asSystem(() => findName(tx, {id}))).name;
-}
-
-export async function activeSalesmanOf(tx: Transaction, retailerId: string) {
-  const [salesman = null] = await tx.asSystem(() => findActiveSalesman(tx, {retailerId}));
-  return salesman;
+/** A retailer may not read a salesman's row, but is told his name and phone. */
+export async function salesmanContact(tx: Transaction, id: string) {
+  return found(await tx.asSystem(() => findSalesman(tx, {id})));
 }

@@ -3,7 +3,7 @@ import {Injectable} from '@nestjs/common';
 import type {Actor} from '../../platform/actor.ts';
 import {found} from '../../platform/refusal.ts';
 import {MediaService} from '../media/media.service.ts';
-import {activeSalesmanOf} from '../trade/retailer.ts';
+import {salesmanContact} from '../trade/retailer.ts';
 import {findProfile, updateUser} from './users.queries.ts';
 
 @Injectable()
@@ -11,10 +11,10 @@ export class ProfileService {
   constructor(private readonly media: MediaService) {}
 
   async get({id, tx}: Pick<Actor, 'id' | 'tx'>): Promise<Profile> {
-    const profile = found(await findProfile(tx, {id}));
+    const {activeSalesmanId, ...profile} = found(await findProfile(tx, {id}));
     return {
       ...profile,
-      salesman: profile.assignedSalesmanId ? await activeSalesmanOf(tx, id) : null,
+      salesman: activeSalesmanId ? await salesmanContact(tx, activeSalesmanId) : null,
     };
   }
 

@@ -16,6 +16,7 @@ import {
 } from '../../database/schema/index.ts';
 import type {Db, Transaction} from '../../database/transaction.ts';
 import {hasChanges, insertInto, insertMany} from '../../database/writes.ts';
+import {activeSalesmanId} from '../trade/retailer.queries.ts';
 
 export type UserRow = typeof users.$inferSelect;
 export type NewUserRow = typeof users.$inferInsert;
@@ -71,7 +72,7 @@ export const findUser = prepared((db, {id}: Slots<ById>) =>
 
 export const findProfile = prepared((db, {id}: Slots<ById>) =>
   db
-    .select({...profileColumns, deletionRequestedAt: deletionRequests.createdAt})
+    .select({...profileColumns, activeSalesmanId, deletionRequestedAt: deletionRequests.createdAt})
     .from(users)
     .leftJoin(regions, ownRegion)
     .leftJoin(deletionRequests, eq(deletionRequests.userId, users.id))
